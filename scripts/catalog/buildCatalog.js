@@ -1,23 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {compileCatalog} from './compileCatalog';
-import {
-  IMAGE_DIRECTORY,
-  listBaseNames,
-  readSources,
-  ROOT_DIRECTORY,
-} from './readSources';
+import {listImageKeys, readSources, ROOT_DIRECTORY} from './readSources';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/generated');
-const IMAGE_KINDS = ['perfumes', 'brands', 'perfumers', 'notes', 'bottles'];
-
-function listImageKeys() {
-  return IMAGE_KINDS.flatMap(kind =>
-    listBaseNames(path.join(IMAGE_DIRECTORY, kind), '.webp').map(
-      id => `${kind}/${id}`,
-    ),
-  );
-}
 
 // Getters defer each asset's registration from launch to its first use.
 function createImageModule(imageKeys) {

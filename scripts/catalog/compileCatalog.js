@@ -5,7 +5,7 @@ import {createNameKeys} from '../../src/catalog/nameKeys';
 import {compareProminence, sortByName} from '../../src/catalog/sorting';
 
 const RECENT_YEAR_COUNT = 2;
-const DEFAULT_LIQUID_COLOR = '#E9CF8E';
+const DEFAULT_LIQUID_COLOR = '#F3DC9C';
 
 /** Returns the dominant tint of a bottle: its body if colored, else its liquid. */
 function getBottleColor({glassColor, liquidColor} = {}) {

@@ -2,11 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/images');
+const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/images');
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'data');
+const IMAGE_KINDS = ['perfumes', 'brands', 'perfumers', 'notes', 'bottles'];
 
 /** Returns the sorted base names of the files with `extension` in `directory`. */
-export function listBaseNames(directory, extension) {
+function listBaseNames(directory, extension) {
   const fileNames = fs.existsSync(directory) ? fs.readdirSync(directory) : [];
   return fileNames
     .filter(fileName => fileName.endsWith(extension))
@@ -60,4 +61,13 @@ export function readSources() {
     programs: readDataDirectory('programs'),
     unlabeledBottles: readDataFile('unlabeled-bottles.json'),
   };
+}
+
+/** Returns the key of each image file: `perfumes/<id>`, `brands/<id>` and so on. */
+export function listImageKeys() {
+  return IMAGE_KINDS.flatMap(kind =>
+    listBaseNames(path.join(IMAGE_DIRECTORY, kind), '.webp').map(
+      id => `${kind}/${id}`,
+    ),
+  );
 }

@@ -1,8 +1,8 @@
+import {WEAK_SYMBOLS} from './phonetics';
+
 // Phonetic keys are ASCII, so character codes index the tables directly.
 const CODE_COUNT = 128;
 const SYMBOLS = 'abcdefghijklmnopqrstuvwxyz0123456789';
-// Vowels and h are often left out, or silent, in one of two spellings.
-const WEAK_SYMBOLS = 'aeiuh';
 const WEAK_WEIGHT = 0.5;
 const WEAK_GAP_SCORE = -0.1;
 const GAP_SCORE = -0.4;
@@ -24,15 +24,21 @@ const NEAR_PAIR_SCORES = {
   ks: 0.2,
   dz: 0.4,
   dt: 0.2,
+  tz: 0.2,
   mn: 0.3,
   fu: 0.1,
 };
 // A key that continues past the text costs less than text that matches nothing.
 const TEXT_COVERAGE_SHARE = 0.7;
+// Text may also hold a whole name and extra words. That reading is discounted,
+// and discounted more for a short name, which any long text may contain.
+const CONTAINED_NAME_FACTOR = 0.9;
+const CONTAINED_NAME_EXTRA_WEIGHT = 1.2;
 
-const weights = new Float64Array(CODE_COUNT);
-const gapScores = new Float64Array(CODE_COUNT);
-const pairScores = new Float64Array(CODE_COUNT ** 2).fill(MISMATCH_SCORE);
+// Hermes reads plain arrays faster than typed ones.
+const weights = new Array(CODE_COUNT).fill(0);
+const gapScores = new Array(CODE_COUNT).fill(0);
+const pairScores = new Array(CODE_COUNT ** 2).fill(MISMATCH_SCORE);
 
 function setPairScore(pair, score) {
   pairScores[pair.charCodeAt(0) * CODE_COUNT + pair.charCodeAt(1)] = score;
@@ -51,7 +57,11 @@ Object.entries(NEAR_PAIR_SCORES).forEach(([pair, score]) =>
 );
 
 function getCodes(key) {
-  return key.split('').map(symbol => symbol.charCodeAt(0));
+  const codes = [];
+  for (let index = 0; index < key.length; index++) {
+    codes.push(key.charCodeAt(index));
+  }
+  return codes;
 }
 
 function getTotalWeight(codes) {
@@ -109,10 +119,15 @@ export function createKeyScorer(textKey) {
   const textWeight = getTotalWeight(textCodes);
   return recordKey => {
     const recordCodes = getCodes(recordKey);
-    return (
-      getAlignmentScore(textCodes, recordCodes) /
-      (TEXT_COVERAGE_SHARE * textWeight +
-        (1 - TEXT_COVERAGE_SHARE) * getTotalWeight(recordCodes))
+    const recordWeight = getTotalWeight(recordCodes);
+    const score = getAlignmentScore(textCodes, recordCodes);
+    const blendedWeight =
+      TEXT_COVERAGE_SHARE * textWeight +
+      (1 - TEXT_COVERAGE_SHARE) * recordWeight;
+    return Math.max(
+      score / blendedWeight,
+      (CONTAINED_NAME_FACTOR * score) /
+        (recordWeight + CONTAINED_NAME_EXTRA_WEIGHT),
     );
   };
 }

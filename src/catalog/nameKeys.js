@@ -1,5 +1,5 @@
 import {normalizeText} from './normalizeText';
-import {getPhoneticKey} from './phonetics';
+import {getPhoneticKey, getSignature} from './phonetics';
 import {removeArticle, removeGenericWords, splitWords} from './searchWords';
 
 /** Encloses each spelling in a key. Normalized text never contains it. */
@@ -8,26 +8,28 @@ export const SPELLING_SEPARATOR = '|';
 /**
  * Returns the normalized forms of a record's names and aliases:
  * - `en` and `ar` are the sort keys;
- * - `spaced` lists every spelling, as in "|cool water|كول ووتر|";
+ * - `spaced` lists every spelling, as in "| cool water| كول ووتر|";
  * - `joined` is `spaced` without its spaces;
- * - `phonetic` is an array of how each spelling sounds.
+ * - `signatures` is an array of how each spelling sounds.
  */
 export function createNameKeys({nameEn, nameAr, aliases = []}) {
   const wordLists = [nameEn, nameAr, ...aliases].map(splitWords);
-  const phoneticKeys = wordLists.map(words =>
-    getPhoneticKey(removeGenericWords(words).join(' ')),
-  );
+  const phoneticKeys = wordLists
+    .flatMap(words => [words, removeGenericWords(words)])
+    .map(words => getPhoneticKey(words.join(' ')));
   const spellings = wordLists.flatMap(words => [
     words.join(' '),
     words.map(removeArticle).join(' '),
   ]);
-  const spaced = ['', ...new Set(spellings), ''].join(SPELLING_SEPARATOR);
+  const spaced = ['', ...new Set(spellings.map(text => ` ${text}`)), ''].join(
+    SPELLING_SEPARATOR,
+  );
   return {
     en: normalizeText(nameEn),
     ar: normalizeText(nameAr),
     spaced,
     joined: spaced.replace(/ /g, ''),
-    phonetic: [...new Set(phoneticKeys)].filter(Boolean),
+    signatures: [...new Set(phoneticKeys)].filter(Boolean).map(getSignature),
   };
 }
 

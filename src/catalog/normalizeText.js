@@ -2,11 +2,11 @@ import {toAsciiDigits} from '../domain/digits';
 
 // Apostrophes, trademark signs, tatweel, and zero-width and direction marks.
 const IGNORED_CHARACTERS =
-  /['`´‘’ʼʻʿʾ™®©\u00ad\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+  /['`´‘’™®©\u00ad\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // NFKD splits accents, hamza and madda from their letters, so removing these
 // marks also folds é to e, أ إ آ to ا, ؤ to و and ئ to ي.
-const COMBINING_MARKS =
-  /[\u0300-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\ufe00-\ufe0f]/g;
+const DIACRITICS =
+  /[\u02b0-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\ufe00-\ufe0f]/g;
 // Whitespace, Latin and Arabic punctuation, symbols and emoji.
 const SEPARATORS =
   /[\s!-/:-@[-`{-\u00bf×÷\u060c\u061b\u061f\u066a-\u066d\u06d4\u2000-\u2bff\u3000-\u303f\ud800-\udfff]+/g;
@@ -43,7 +43,7 @@ const FOLDED_LETTER_PATTERN = new RegExp(
 export function normalizeText(text) {
   return toAsciiDigits(text.replace(IGNORED_CHARACTERS, '').normalize('NFKD'))
     .toLowerCase()
-    .replace(COMBINING_MARKS, '')
+    .replace(DIACRITICS, '')
     .replace(FOLDED_LETTER_PATTERN, letter => FOLDED_LETTERS[letter])
     .replace(/\bn°/g, 'no')
     .replace(/\d+/g, ' $& ')

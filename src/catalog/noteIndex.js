@@ -56,3 +56,8 @@ export function getNoteIndex(catalog) {
   }
   return noteIndexesByCatalog.get(catalog);
 }
+
+/** Returns the ascending indices of the perfumes with a note or a child of it. */
+export function findPerfumeIndices(noteIndex, noteId) {
+  return noteIndex.postings[noteId]?.perfumeIndices ?? [];
+}

@@ -15,6 +15,10 @@ const SPELLING_RULES = [
   [/ه(?= |$)/g, 'a'],
 ];
 
+/** Vowels and h, which one of two spellings often leaves out. */
+export const WEAK_SYMBOLS = 'aeiuh';
+const WEAK_SYMBOL_PATTERN = new RegExp(`[${WEAK_SYMBOLS}]`, 'g');
+
 const SYMBOL_LETTERS = {
   a: 'اع',
   b: 'pب',
@@ -54,4 +58,18 @@ export function getPhoneticKey(text) {
     .join('')
     .replace(/[^a-z0-9]/g, '')
     .replace(/([a-z])\1/g, '$1');
+}
+
+/**
+ * Returns a phonetic `key` followed by its consonants, as in " sufag SFG ".
+ * Two spellings of a name share most pairs of adjacent characters in this
+ * form, even when their vowels differ.
+ */
+export function getSignature(key) {
+  const consonants = key.replace(WEAK_SYMBOL_PATTERN, '').toUpperCase();
+  return ` ${key} ${consonants} `;
+}
+
+export function getSignatureKey(signature) {
+  return signature.slice(1, signature.indexOf(' ', 1));
 }

@@ -1,7 +1,15 @@
 import {getPerfumeBrand} from './lookups';
-import {buildNameTable, MatchRank, matchWords, rankName} from './nameTable';
-import {getNoteIndex} from './noteIndex';
-import {createQuery} from './searchQuery';
+import {
+  addToMasks,
+  anchorShortWords,
+  buildNameTable,
+  createNameRanker,
+  MatchRank,
+  matchWords,
+} from './nameTable';
+import {findPerfumeIndices, getNoteIndex} from './noteIndex';
+import {applyFilters} from './searchFilters';
+import {parseQuery} from './searchWords';
 
 export {suggestPerfumes} from './suggestions';
 
@@ -24,50 +32,17 @@ export function buildSearchIndex(catalog) {
     perfumers: buildNameTable(catalog.perfumers),
     notes: buildNameTable(catalog.notes),
     brandIndices,
-    notePostings: getNoteIndex(catalog).postings,
+    noteIndex: getNoteIndex(catalog),
   };
 }
 
-/** Adds `mask` to the entry of each perfume with the note or a child of it. */
-function markNote(searchIndex, noteId, masks, mask) {
-  const perfumeIndices = searchIndex.notePostings[noteId]?.perfumeIndices ?? [];
-  for (let position = 0; position < perfumeIndices.length; position++) {
-    masks[perfumeIndices[position]] |= mask;
-  }
-}
-
-function createNoteFilter(searchIndex, noteId, isRequired) {
-  const flags = new Uint8Array(searchIndex.perfumes.records.length);
-  markNote(searchIndex, noteId, flags, 1);
-  return (_, index) => (flags[index] === 1) === isRequired;
-}
-
-/** Returns a `(perfume, index)` predicate for each filter that is set. */
-function createFilters(searchIndex, criteria) {
-  const {brandId, familyId, noteIds, excludedNoteIds} = criteria;
-  const yearFrom = criteria.yearFrom ?? -Infinity;
-  const yearTo = criteria.yearTo ?? Infinity;
-  const minYear = Math.min(yearFrom, yearTo);
-  const maxYear = Math.max(yearFrom, yearTo);
-  const hasYearRange = Number.isFinite(minYear) || Number.isFinite(maxYear);
-  return [
-    brandId && (perfume => perfume.brandId === brandId),
-    familyId && (perfume => perfume.familyId === familyId),
-    hasYearRange && (({year}) => year && year >= minYear && year <= maxYear),
-    ...(noteIds ?? []).map(id => createNoteFilter(searchIndex, id, true)),
-    ...(excludedNoteIds ?? []).map(id =>
-      createNoteFilter(searchIndex, id, false),
-    ),
-  ].filter(Boolean);
-}
-
 /** Returns a mask per perfume of the words that its notes contain. */
-function matchNotes(searchIndex, words) {
-  const masks = new Uint16Array(searchIndex.perfumes.records.length);
-  matchWords(searchIndex.notes, words).forEach((mask, noteIndex) => {
+function matchNotes({perfumes, notes, noteIndex}, words) {
+  const masks = new Uint16Array(perfumes.records.length);
+  matchWords(notes, words).forEach((mask, index) => {
     if (mask) {
-      const note = searchIndex.notes.records[noteIndex];
-      markNote(searchIndex, note.id, masks, mask);
+      const noteId = notes.records[index].id;
+      addToMasks(masks, findPerfumeIndices(noteIndex, noteId), mask);
     }
   });
   return masks;
@@ -91,35 +66,45 @@ function createRankGroups() {
   return Object.values(MatchRank).map(() => []);
 }
 
+/**
+ * A word found in both the name and the brand may stand for either, as in
+ * "dior miss dior", so such words are dropped from the name one at a time.
+ */
+function createPerfumeRanker({perfumes}, query) {
+  const rankName = createNameRanker(perfumes, query);
+  return (perfumeIndex, nameMask, brandMask) => {
+    let bestRank = MatchRank.BRAND;
+    let mask = nameMask;
+    while (mask & query.requiredMask) {
+      bestRank = Math.min(bestRank, rankName(perfumeIndex, mask));
+      const sharedMask = mask & brandMask;
+      const firstSharedBit = sharedMask & -sharedMask;
+      mask = sharedMask ? mask & ~firstSharedBit : 0;
+    }
+    return bestRank;
+  };
+}
+
 /** Returns the indices of the perfumes that match `query`, best first. */
 function matchPerfumes(searchIndex, query, nameOnly) {
   const {perfumes, brands, brandIndices} = searchIndex;
-  const {requiredMask} = query;
-  const otherFieldWords = nameOnly ? [] : query.words;
+  const otherFieldWords = nameOnly ? [] : anchorShortWords(query.words);
   const nameMasks = matchWords(perfumes, query.words);
   const brandMasks = matchWords(brands, otherFieldWords);
   const noteMasks = matchNotes(searchIndex, otherFieldWords);
   const yearMasks = matchYears(searchIndex, otherFieldWords);
+  const rankPerfume = createPerfumeRanker(searchIndex, query);
 
   const rankGroups = createRankGroups();
   for (let index = 0; index < brandIndices.length; index++) {
     const nameMask = nameMasks[index];
     const brandOrYearMask = brandMasks[brandIndices[index]] | yearMasks[index];
-    const unmatchedMask = requiredMask & ~(nameMask | brandOrYearMask);
-    if (unmatchedMask & ~noteMasks[index]) {
-      continue;
+    const unmatchedMask = query.requiredMask & ~(nameMask | brandOrYearMask);
+    if (!unmatchedMask) {
+      rankGroups[rankPerfume(index, nameMask, brandOrYearMask)].push(index);
+    } else if (!(unmatchedMask & ~noteMasks[index])) {
+      rankGroups[MatchRank.NOTE].push(index);
     }
-    let rank = unmatchedMask ? MatchRank.NOTE : MatchRank.BRAND;
-    if (!unmatchedMask && nameMask & requiredMask) {
-      const keys = perfumes.keys[index];
-      rank = rankName(keys, query, nameMask);
-      // "chanel bleu de" has a brand word that is also in the name.
-      const nameOnlyMask = nameMask & ~brandOrYearMask;
-      if (nameOnlyMask !== nameMask && nameOnlyMask & requiredMask) {
-        rank = Math.min(rank, rankName(keys, query, nameOnlyMask));
-      }
-    }
-    rankGroups[rank].push(index);
   }
   return [].concat(...rankGroups);
 }
@@ -131,40 +116,38 @@ function matchPerfumes(searchIndex, query, nameOnly) {
  */
 export function searchPerfumes(searchIndex, criteria = {}) {
   const {records} = searchIndex.perfumes;
-  const query = createQuery(criteria.text ?? '');
-  const filters = createFilters(searchIndex, criteria);
-  const applyFilters = indices =>
-    filters
-      .reduce(
-        (remaining, filter) =>
-          remaining.filter(index => filter(records[index], index)),
-        indices,
-      )
-      .map(index => records[index]);
+  const query = parseQuery(criteria.text ?? '');
+  const filterIndices = indices => applyFilters(searchIndex, criteria, indices);
 
-  const perfumes =
-    query.words.length > 0
-      ? applyFilters(matchPerfumes(searchIndex, query, criteria.nameOnly))
-      : [];
-  return perfumes.length === 0 && query.isGeneric
-    ? applyFilters(records.map((_, index) => index))
-    : perfumes;
+  let indices = [];
+  if (query.words.length > 0) {
+    indices = filterIndices(
+      matchPerfumes(searchIndex, query, criteria.nameOnly),
+    );
+  }
+  if (indices.length === 0 && !query.hasSpecificWords) {
+    indices = filterIndices(records.map((_, index) => index));
+  }
+  return indices.map(index => records[index]);
 }
 
 function searchNameTable(nameTable, query) {
+  const rankName = createNameRanker(nameTable, query);
   const rankGroups = createRankGroups();
-  matchWords(nameTable, query.words).forEach((mask, index) => {
-    const record = nameTable.records[index];
-    if (mask && !(query.requiredMask & ~mask) && record.id !== null) {
-      rankGroups[rankName(nameTable.keys[index], query, mask)].push(record);
-    }
-  });
+  matchWords(nameTable, anchorShortWords(query.words)).forEach(
+    (mask, index) => {
+      const record = nameTable.records[index];
+      if (mask && !(query.requiredMask & ~mask) && record.id !== null) {
+        rankGroups[rankName(index, mask)].push(record);
+      }
+    },
+  );
   return [].concat(...rankGroups);
 }
 
 /** Returns the brands, perfumers and notes named by `text`, best first. */
 export function searchEntities(searchIndex, text) {
-  const query = createQuery(text);
+  const query = parseQuery(text);
   return {
     brands: searchNameTable(searchIndex.brands, query),
     perfumers: searchNameTable(searchIndex.perfumers, query),

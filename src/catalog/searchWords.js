@@ -11,17 +11,17 @@ const ABBREVIATIONS = new Map([
   ['edc', 'eau de cologne'],
 ]);
 
-// Normalized words and phrases that people add to a name.
+// Patterns of the normalized words that people and shops add to a name.
+const ARABIC_PARFUM = 'با?رف(ان|ام|يوم|وم)';
 const GENERIC_PHRASES = [
-  'eau de (parfum|perfume|toilette|cologne)',
-  'extrait de parfum',
-  '(او|اي|ايو) ?(دي|دو|ده) ?(بارفان|بارفيوم|برفيوم|بارفوم|تواليت|كولون|كولونيا)',
+  '(eau|extrait) de (parfum|perfume|toilette|cologne)',
+  `(او|اي|ايو|اكستريت|اكسترا) ?(دي|دو|ده) ?(${ARABIC_PARFUM}|تواليت|كولون|كولونيا)`,
   'ماء (ال)?(عطر|تواليت)',
   '\\d+ (ml|مل)',
   'for (men|women)',
-  'perfumes?|parfums?|fragrances?|cologne|by|and',
-  '(ال)?(عطر|عطور)|للعطور|برفيوم|بارفيوم|برفان|بارفان|تواليت',
-  'للرجال|للنساء|للجنسين|رجالي|نسايي|من',
+  'perfumes?|parfums?|fragrances?|cologne|number|by|and',
+  `(ال)?(عطر|عطور)|للعطور|${ARABIC_PARFUM}|تواليت|رقم|نمبر|من`,
+  'للرجال|للنساء|للجنسين|رجالي|نسايي',
 ];
 const GENERIC_PHRASE_PATTERN = new RegExp(
   ` (${GENERIC_PHRASES.join('|')})(?= )`,
@@ -50,7 +50,7 @@ export function removeArticle(word) {
 }
 
 /** Returns `{text, isGeneric}` for each of the normalized `words`. */
-export function markGenericWords(words) {
+function markGenericWords(words) {
   return ` ${words.join(' ')} `
     .replace(GENERIC_PHRASE_PATTERN, phrase =>
       phrase.replace(/ /g, ` ${GENERIC_MARKER}`),
@@ -75,4 +75,25 @@ export function removeGenericWords(words) {
 export function splitQuery(text) {
   const words = splitWords(text.trim().slice(0, MAX_QUERY_LENGTH));
   return words.slice(0, MAX_QUERY_WORD_COUNT);
+}
+
+/**
+ * Prepares typed `text` for matching. A mask is a set of its `words`, in which
+ * bit i stands for words[i].
+ */
+export function parseQuery(text) {
+  const markedWords = markGenericWords(splitQuery(text));
+  const fullMask = (1 << markedWords.length) - 1;
+  const genericMask = markedWords.reduce(
+    (mask, word, index) => (word.isGeneric ? mask | (1 << index) : mask),
+    0,
+  );
+  const specificMask = fullMask & ~genericMask;
+  return {
+    words: markedWords.map(word => removeArticle(word.text)),
+    genericMask,
+    // Generic words are optional, unless the text has no other word.
+    requiredMask: specificMask || fullMask,
+    hasSpecificWords: specificMask !== 0,
+  };
 }

@@ -42,26 +42,29 @@ export function getInitial(record, language) {
 
 /**
  * Returns the `count` indices of `scores` with the highest values above
- * `minScore`, best first, in linear time. `compareTies` orders equal scores.
+ * `minScore`, best first, without sorting the rest. Optionally, `isEligible`
+ * restricts the indices and `compareTies` orders those of equal scores.
  */
-export function selectTopIndices(
-  scores,
-  {count, minScore, compareTies = (first, second) => first - second},
-) {
+export function selectTopIndices(scores, options) {
+  const {count, minScore, isEligible, compareTies} = options;
+  const compareIndices = (first, second) =>
+    scores[second] - scores[first] ||
+    (compareTies ? compareTies(first, second) : first - second);
   const topIndices = [];
   let cutoffScore = minScore;
-  for (let index = 0; index < scores.length; index++) {
+  for (let index = 0, length = scores.length; index < length; index++) {
     const score = scores[index];
-    if (score >= cutoffScore && score > minScore) {
+    const isCandidate = score >= cutoffScore && score > minScore;
+    if (isCandidate && (!isEligible || isEligible(index))) {
       let position = topIndices.length;
-      while (position > 0) {
-        const previous = topIndices[position - 1];
-        if ((scores[previous] - score || compareTies(index, previous)) > 0) {
-          break;
-        }
+      while (
+        position > 0 &&
+        compareIndices(index, topIndices[position - 1]) < 0
+      ) {
+        topIndices[position] = topIndices[position - 1];
         position--;
       }
-      topIndices.splice(position, 0, index);
+      topIndices[position] = index;
       if (topIndices.length >= count) {
         topIndices.length = count;
         cutoffScore = scores[topIndices[count - 1]];

@@ -1,4 +1,7 @@
-import {findNearSpellings} from './phoneticIndex';
+import {findKeyIndices} from './keyList';
+import {SPELLING_SEPARATOR} from './nameKeys';
+import {findNearSpellings} from './nearSpellings';
+import {findPerfumeIndices} from './noteIndex';
 import {getPhoneticKey} from './phonetics';
 import {removeGenericWords, splitQuery} from './searchWords';
 import {selectTopIndices} from './sorting';
@@ -7,7 +10,7 @@ const MAX_SUGGESTION_COUNT = 5;
 const MAX_KEY_LENGTH = 60;
 const MAX_BRAND_WORD_COUNT = 4;
 const MAX_BRAND_READING_COUNT = 3;
-const CANDIDATE_COUNTS = {perfume: 60, perfumeOfBrand: 12, brandOrNote: 4};
+const CANDIDATE_COUNTS = {perfume: 40, perfumeOfBrand: 12, brandOrNote: 3};
 
 const MIN_SUGGESTION_SCORE = 0.55;
 const MIN_BRAND_OR_NOTE_SCORE = 0.65;
@@ -15,11 +18,11 @@ const MIN_BRAND_OR_NOTE_SCORE = 0.65;
 const MIN_SHARE_OF_BEST_SCORE = 0.7;
 // The part of a score that the brand provides when the text names one.
 const BRAND_SHARE = 0.35;
-// A note says less about the intended perfume than a name or a brand does.
-const NOTE_FACTOR = 0.9;
+// A brand or a note alone says less about the intended perfume than a name.
+const UNNAMED_FACTOR = 0.85;
 const SCORE_PER_RANK_WEIGHT = 0.004;
 
-const YEAR_PATTERN = /^(19|20)\d\d$/;
+const INITIALS_PATTERN = /^[a-z]{2,5}$/;
 
 function getKey(words) {
   return getPhoneticKey(words.join(' ')).slice(0, MAX_KEY_LENGTH);
@@ -34,13 +37,13 @@ function findNearRecords(nameTable, words) {
 /** Finds the brands whose initials `words` spell, as in "pdm" or "d g". */
 function findBrandsByInitials({brands}, words) {
   const text = words.join('');
-  return brands.keys.flatMap(({en}, recordIndex) =>
-    text.length > 1 &&
-    en[0] === text[0] &&
-    en.replace(/(\S)\S* ?/g, '$1') === text
-      ? [{recordIndex, score: 1}]
-      : [],
-  );
+  if (!INITIALS_PATTERN.test(text)) {
+    return [];
+  }
+  const getInitials = name => name.replace(/(\S)\S* ?/g, '$1');
+  return findKeyIndices(brands.spaced, SPELLING_SEPARATOR + text[0])
+    .filter(index => getInitials(brands.keys[index].en) === text)
+    .map(recordIndex => ({recordIndex, score: 1}));
 }
 
 /** Lists the ways to cut `words` into a brand at either end and a name. */
@@ -56,7 +59,10 @@ function listSplits(words) {
   return splits;
 }
 
-/** Returns the likeliest readings of `words` as a brand and the rest. */
+/**
+ * Returns the likeliest readings of `words` as a brand and a name. A brand
+ * alone counts only as the best reading, or it would crowd out the name.
+ */
 function findBrandReadings(searchIndex, words) {
   const readings = listSplits(words).flatMap(([brandWords, nameWords]) => {
     const matches = [
@@ -78,7 +84,8 @@ function findBrandReadings(searchIndex, words) {
   });
   return readings
     .sort((first, second) => second.brandScore - first.brandScore)
-    .slice(0, MAX_BRAND_READING_COUNT);
+    .slice(0, MAX_BRAND_READING_COUNT)
+    .filter(({nameWords}, index) => nameWords.length > 0 || index === 0);
 }
 
 function matchBrandReading({perfumes, brandIndices}, reading) {
@@ -88,7 +95,7 @@ function matchBrandReading({perfumes, brandIndices}, reading) {
     return brandIndices
       .map((_, index) => index)
       .filter(isEligible)
-      .map(recordIndex => ({recordIndex, score: brandScore}));
+      .map(recordIndex => ({recordIndex, score: UNNAMED_FACTOR * brandScore}));
   }
   return findNearSpellings(perfumes, getKey(nameWords), {
     candidateCount: CANDIDATE_COUNTS.perfumeOfBrand,
@@ -99,18 +106,12 @@ function matchBrandReading({perfumes, brandIndices}, reading) {
   }));
 }
 
-function matchNote({notes, notePostings}, words) {
+function matchNote({notes, noteIndex}, words) {
   return findNearRecords(notes, words).flatMap(({recordIndex, score}) =>
-    notePostings[notes.records[recordIndex].id].perfumeIndices
+    findPerfumeIndices(noteIndex, notes.records[recordIndex].id)
       .slice(0, MAX_SUGGESTION_COUNT)
-      .map(index => ({recordIndex: index, score: NOTE_FACTOR * score})),
+      .map(index => ({recordIndex: index, score: UNNAMED_FACTOR * score})),
   );
-}
-
-function getSpecificWords(text) {
-  const words = removeGenericWords(splitQuery(text));
-  const isReleaseYear = word => words.length > 2 && YEAR_PATTERN.test(word);
-  return words.filter(word => !isReleaseYear(word));
 }
 
 /**
@@ -119,7 +120,7 @@ function getSpecificWords(text) {
  */
 export function suggestPerfumes(searchIndex, text) {
   const {records} = searchIndex.perfumes;
-  const words = getSpecificWords(text);
+  const words = removeGenericWords(splitQuery(text));
   const matches = [
     ...findNearSpellings(searchIndex.perfumes, getKey(words), {
       candidateCount: CANDIDATE_COUNTS.perfume,
