@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import path from 'node:path';
 import sharp from 'sharp';
-import {IMAGE_DIRECTORY, readSources} from '../../catalog/readSources';
+import {readSources, ROOT_DIRECTORY} from '../../catalog/readSources';
 import {renderChangedImages} from '../imageCache';
 import {buildDiscSvg, DISC_SIZE, DISC_WEBP_OPTIONS} from '../notes/disc';
 import {LATIN_FONT, renderText} from '../plates/renderText';
@@ -55,7 +55,7 @@ async function renderMonogram({initials, color}) {
 /** Renders the monogram of each perfumer whose initials or color changed. Resolves to the rendered ids. */
 export function renderPerfumerMonograms() {
   return renderChangedImages({
-    outputDirectory: path.join(IMAGE_DIRECTORY, 'perfumers'),
+    outputDirectory: path.join(ROOT_DIRECTORY, 'assets/images/perfumers'),
     jobs: readSources().perfumers.map(({id, nameEn}) => ({
       id,
       descriptor: {initials: getInitials(nameEn), color: getDiscColor(id)},

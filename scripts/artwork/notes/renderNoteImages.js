@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import tinycolor from 'tinycolor2';
-import {IMAGE_DIRECTORY, readSources} from '../../catalog/readSources';
+import {readSources, ROOT_DIRECTORY} from '../../catalog/readSources';
 import {renderChangedImages} from '../imageCache';
 import {buildDiscSvg, DISC_SIZE, DISC_WEBP_OPTIONS} from './disc';
 import {GLYPH_UNITS, readGlyphMask} from './readGlyphMask';
@@ -35,7 +35,7 @@ function buildNoteSvg({glyph, color, glyphColor}) {
 /** Renders the image of each note whose SVG changed. Resolves to the rendered ids. */
 export function renderNoteImages() {
   return renderChangedImages({
-    outputDirectory: path.join(IMAGE_DIRECTORY, 'notes'),
+    outputDirectory: path.join(ROOT_DIRECTORY, 'assets/images/notes'),
     jobs: readSources().notes.map(({id, artwork}) => ({
       id,
       descriptor: {svg: buildNoteSvg(artwork)},

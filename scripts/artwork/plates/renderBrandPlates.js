@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import tinycolor from 'tinycolor2';
-import {IMAGE_DIRECTORY, readSources} from '../../catalog/readSources';
+import {readSources, ROOT_DIRECTORY} from '../../catalog/readSources';
 import {renderChangedImages} from '../imageCache';
 import {ARABIC_FONT, LATIN_FONT, renderText} from './renderText';
 
@@ -62,7 +62,7 @@ async function renderPlate({nameEn, nameAr, color}) {
 /** Renders the plate of each brand whose names or color changed. Resolves to the rendered ids. */
 export function renderBrandPlates() {
   return renderChangedImages({
-    outputDirectory: path.join(IMAGE_DIRECTORY, 'brands'),
+    outputDirectory: path.join(ROOT_DIRECTORY, 'assets/images/brands'),
     jobs: readSources().brands.map(({id, nameEn, nameAr, color}) => ({
       id,
       descriptor: {nameEn, nameAr, color},
