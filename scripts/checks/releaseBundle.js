@@ -30,6 +30,8 @@ export async function buildReleaseBundle(platform) {
     ...['--platform', platform],
     ...['--dev', 'false'],
     ...['--minify', 'false'],
+    // Platforms build in parallel; more workers repeat Babel's warm-up and cost more CPU time.
+    ...['--max-workers', '1'],
     ...['--entry-file', path.resolve('index.js')],
     ...['--bundle-output', bundlePath],
     ...['--sourcemap-output', sourceMapPath],
