@@ -1,0 +1,28 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useLanguage} from '../context/LanguageContext';
+import {SCREEN_MARGIN, spacing} from '../theme/metrics';
+
+/** A short horizontal list that runs to the screen's edges. */
+function Rail({gap = 'md', children}) {
+  const {direction} = useLanguage();
+
+  return (
+    <ScrollView
+      // The native scroll offset does not follow a change of direction.
+      key={direction}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={[styles.content, {gap: spacing[gap]}]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {flexGrow: 0, flexShrink: 0},
+  content: {paddingHorizontal: SCREEN_MARGIN},
+});
+
+export default Rail;

@@ -1,0 +1,4 @@
+import ar from './ar';
+import en from './en';
+
+export const TRANSLATIONS = {en, ar};

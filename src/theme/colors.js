@@ -1,0 +1,108 @@
+import tinycolor from 'tinycolor2';
+
+const WHITE = '#FFFFFF';
+const DARK_TINT_BASE = '#262423';
+const NEUTRAL_BOTTLE = '#9A9189';
+
+export const PROFILE_COLORS = {
+  teal: '#00726C',
+  emerald: '#2E7148',
+  olive: '#66691F',
+  amber: '#94600F',
+  copper: '#A9502A',
+  crimson: '#B0303C',
+  rose: '#AD3A6B',
+  plum: '#853D85',
+  violet: '#6649B0',
+  indigo: '#3F51A8',
+  ocean: '#17689B',
+  slate: '#4F5B66',
+};
+
+export const MOOD_COLORS = {
+  happy: '#C99412',
+  calm: '#3C9C78',
+  energetic: '#E2682A',
+  romantic: '#D0457A',
+  tired: '#7F78A0',
+  focused: '#2F7FC4',
+};
+
+export const MEDAL_COLORS = {
+  highlight: '#FBE9B0',
+  gold: '#D9A032',
+  rim: '#C8922A',
+  ring: '#FFF3CF',
+  glyph: '#5A3B06',
+};
+
+const SHARED_COLORS = {
+  transparent: 'transparent',
+  scrim: 'rgba(12, 10, 9, 0.55)',
+  white: WHITE,
+  dangerFill: '#B3261E',
+  warningFill: '#D6A01D',
+};
+
+const LIGHT_COLORS = {
+  background: WHITE,
+  raised: WHITE,
+  surface: '#F7F5F2',
+  border: '#E9E5E0',
+  textPrimary: '#1C1917',
+  textSecondary: '#6B6561',
+  textOnTint: '#4A4541',
+  textDisabled: '#A8A29D',
+  danger: '#B3261E',
+  dangerSurface: '#FDECEA',
+  warning: '#7A5200',
+  warningSurface: '#FFF3D6',
+};
+
+const DARK_COLORS = {
+  background: '#141312',
+  raised: '#33302E',
+  surface: '#1F1D1C',
+  border: '#33302E',
+  textPrimary: '#F4F0EB',
+  textSecondary: '#ABA49E',
+  textOnTint: '#D2CCC6',
+  textDisabled: '#6B6561',
+  danger: '#F2A39C',
+  dangerSurface: '#3D211F',
+  warning: '#EBC373',
+  warningSurface: '#38301C',
+};
+
+export function mixColors(baseColor, addedColor, percent) {
+  return tinycolor.mix(baseColor, addedColor, percent).toHexString();
+}
+
+export function getProfileColors(profileColor, isDark) {
+  return isDark
+    ? {
+        accent: mixColors(profileColor, WHITE, 48),
+        accentSurface: mixColors(DARK_TINT_BASE, profileColor, 30),
+      }
+    : {accent: profileColor, accentSurface: mixColors(WHITE, profileColor, 10)};
+}
+
+export function createTheme(profileColor, isDark) {
+  const baseColors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  return {
+    isDark,
+    colors: {
+      ...SHARED_COLORS,
+      ...baseColors,
+      ...getProfileColors(profileColor, isDark),
+      onAccent: baseColors.background,
+    },
+    /** Returns the backdrop for an image whose dominant color is tintColor, which may be null. */
+    getBackdropColor: (tintColor, percent = 12) =>
+      mixColors(
+        isDark ? DARK_TINT_BASE : WHITE,
+        tintColor ?? NEUTRAL_BOTTLE,
+        percent,
+      ),
+  };
+}
