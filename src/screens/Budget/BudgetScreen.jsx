@@ -1,0 +1,5 @@
+function BudgetScreen() {
+  return null;
+}
+
+export default BudgetScreen;

@@ -1,0 +1,5 @@
+function PurchaseLinkField() {
+  return null;
+}
+
+export default PurchaseLinkField;

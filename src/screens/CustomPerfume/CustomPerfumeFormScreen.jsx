@@ -1,0 +1,5 @@
+function CustomPerfumeFormScreen() {
+  return null;
+}
+
+export default CustomPerfumeFormScreen;

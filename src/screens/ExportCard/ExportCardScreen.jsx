@@ -1,0 +1,5 @@
+function ExportCardScreen() {
+  return null;
+}
+
+export default ExportCardScreen;

@@ -1,0 +1,5 @@
+function SpendingCard() {
+  return null;
+}
+
+export default SpendingCard;

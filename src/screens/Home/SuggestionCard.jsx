@@ -1,0 +1,5 @@
+function SuggestionCard() {
+  return null;
+}
+
+export default SuggestionCard;

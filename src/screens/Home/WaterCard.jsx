@@ -1,0 +1,5 @@
+function WaterCard() {
+  return null;
+}
+
+export default WaterCard;

@@ -1,0 +1,5 @@
+function InsightsScreen() {
+  return null;
+}
+
+export default InsightsScreen;

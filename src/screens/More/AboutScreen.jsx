@@ -1,0 +1,5 @@
+function AboutScreen() {
+  return null;
+}
+
+export default AboutScreen;

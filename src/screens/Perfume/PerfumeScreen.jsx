@@ -1,0 +1,76 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import {getPerfume, getPerfumeNoteIds} from '../../catalog/lookups';
+import Column from '../../components/Column';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import {useCatalog} from '../../context/CatalogContext';
+import {useLanguage} from '../../context/LanguageContext';
+import {useQuery} from '../../hooks/useQuery';
+import {listPerfumeItems} from '../../queries/collectionItems';
+import AwardList from './AwardList';
+import DiarySection from './DiarySection';
+import HeadachePanel from './HeadachePanel';
+import HeroScrollView from './HeroScrollView';
+import PerfumeActions from './PerfumeActions';
+import PerfumeCarousel from './PerfumeCarousel';
+import PerfumeSummary from './PerfumeSummary';
+import Pyramid from './Pyramid';
+import SeasonsAndTimes from './SeasonsAndTimes';
+import SimilarPerfumes from './SimilarPerfumes';
+
+function PerfumeScreen({navigation, route}) {
+  const {perfumeId} = route.params;
+  const {t, localize} = useLanguage();
+  const perfume = getPerfume(useCatalog(), perfumeId);
+  const itemsQuery = useQuery(listPerfumeItems, perfumeId);
+
+  const headerActions = !perfume.isUnknown && (
+    <>
+      {perfume.isCustom && (
+        <IconButton
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('CustomPerfumeForm', {perfumeId})}
+        />
+      )}
+      <IconButton
+        icon={Share}
+        label={t('common.exportCard')}
+        onPress={() =>
+          navigation.navigate('ExportCard', {
+            subjectKind: 'perfume',
+            subjectId: perfumeId,
+          })
+        }
+      />
+    </>
+  );
+
+  return (
+    <Screen>
+      <HeroScrollView
+        title={localize(perfume)}
+        actions={headerActions}
+        tintColor={perfume.color}
+        hero={<PerfumeCarousel perfume={perfume} />}>
+        <Column isInset gap="lg">
+          <PerfumeSummary perfume={perfume} />
+          <AwardList awards={perfume.awards} />
+        </Column>
+        {getPerfumeNoteIds(perfume).length > 0 && <Pyramid perfume={perfume} />}
+        <Column isInset gap="lg">
+          {perfume.seasons.length > 0 && <SeasonsAndTimes perfume={perfume} />}
+          <HeadachePanel perfume={perfume} />
+        </Column>
+        <DiarySection perfume={perfume} itemsQuery={itemsQuery} />
+        <SimilarPerfumes perfume={perfume} />
+      </HeroScrollView>
+      {!perfume.isUnknown && (
+        <PerfumeActions perfume={perfume} items={itemsQuery.data ?? []} />
+      )}
+    </Screen>
+  );
+}
+
+export default PerfumeScreen;

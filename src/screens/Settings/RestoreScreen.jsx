@@ -1,0 +1,5 @@
+function RestoreScreen() {
+  return null;
+}
+
+export default RestoreScreen;

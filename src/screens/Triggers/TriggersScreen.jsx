@@ -1,0 +1,5 @@
+function TriggersScreen() {
+  return null;
+}
+
+export default TriggersScreen;

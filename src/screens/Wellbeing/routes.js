@@ -1,0 +1,1 @@
+export const WELLBEING_ROUTES = {};
