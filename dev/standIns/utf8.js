@@ -1,0 +1,4 @@
+export const utf8 = {
+  encode: text => new TextEncoder().encode(text),
+  decode: bytes => new TextDecoder().decode(bytes),
+};

@@ -1,0 +1,38 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {checkAccessibility} from './accessibility';
+import {createAppDriver} from './appDriver';
+import {captureScreen} from './capture';
+
+/** Sunday 10 January 2027, 10:00 in Riyadh. The page's clock starts here and keeps running. */
+export const START_TIME = new Date('2027-01-10T10:00:00+03:00');
+
+export const test = baseTest.extend({
+  language: ['en', {option: true}],
+
+  /** Drives the app in the project's language, and fails the test on an uncaught error or a request to another host. */
+  app: async ({page, language, baseURL}, use) => {
+    const problems = [];
+    page.on('pageerror', error => problems.push(error.stack));
+    page.on('request', request => {
+      if (
+        request.url().startsWith('http') &&
+        !request.url().startsWith(baseURL)
+      ) {
+        problems.push(`Request to ${request.url()}`);
+      }
+    });
+    await page.clock.setSystemTime(START_TIME);
+    await use(createAppDriver(page, language));
+    expect(problems).toEqual([]);
+  },
+
+  /** capture(name) records the current screen, or audits it in an accessibility project. */
+  capture: ({page, language}, use, {project}) =>
+    use(name =>
+      project.name.startsWith('accessibility')
+        ? checkAccessibility(page, name)
+        : captureScreen(page, language, name),
+    ),
+});
+
+export {expect};

@@ -1,0 +1,46 @@
+import {defineConfig} from '@playwright/test';
+import {getChromiumPath} from './scripts/chromium';
+
+const PORT = 8082;
+const LOCALES = {en: 'en-SA', ar: 'ar-SA'};
+
+// PREVIEW_URL names a preview that is already running; otherwise the production preview is built and served.
+const previewUrl = process.env.PREVIEW_URL;
+
+function createProjects(prefix, testDir) {
+  return Object.entries(LOCALES).map(([language, locale]) => ({
+    name: `${prefix}-${language}`,
+    testDir,
+    use: {language, locale},
+  }));
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 300000,
+  expect: {timeout: 15000},
+  reporter: 'list',
+  projects: [
+    ...createProjects('flows', 'e2e/flows'),
+    ...createProjects('screenshots', 'e2e/screenshots'),
+    ...createProjects('accessibility', 'e2e/screenshots'),
+  ],
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${PORT}`,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    timezoneId: 'Asia/Riyadh',
+    actionTimeout: 20000,
+    contextOptions: {reducedMotion: 'reduce'},
+    launchOptions: {executablePath: getChromiumPath(), args: ['--disable-gpu']},
+  },
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `npm run preview:build && npm run preview:serve -- --port ${PORT}`,
+        port: PORT,
+        timeout: 400000,
+      },
+});
