@@ -1,0 +1,114 @@
+// These queries act on the whole device, so none filters by profileId.
+
+/** Every user table, each after the tables that it references. */
+export const TABLE_NAMES = [
+  'profiles',
+  'purchases',
+  'collectionItems',
+  'wearEntries',
+  'wearEntryPerfumes',
+  'medals',
+  'waterLogs',
+  'sleepLogs',
+  'programProgress',
+  'meditationSessions',
+  'meditationTimers',
+  'nutritionNotes',
+  'stories',
+  'customPerfumes',
+  'customPerfumeNotes',
+  'triggerNotes',
+];
+
+// Tables without a rowid are read in primary key order.
+const ROW_ORDERS = {wearEntryPerfumes: 'wearEntryId, perfumeId'};
+
+// SQLite allows 32,766 variables in a statement, which is 65 columns at this row count.
+const ROWS_PER_INSERT = 500;
+
+const DELETE_COMMANDS = TABLE_NAMES.map(tableName => ({
+  sql: `DELETE FROM ${tableName}`,
+})).reverse();
+
+/** Resolves to an object that maps each table name to its column names. */
+export async function getColumnNames(database) {
+  const columnNames = {};
+  for (const tableName of TABLE_NAMES) {
+    const columns = await database.execute(
+      'SELECT name FROM pragma_table_info(?)',
+      [tableName],
+    );
+    columnNames[tableName] = columns.map(column => column.name);
+  }
+  return columnNames;
+}
+
+function buildJsonSubquery(tableName, columnNames) {
+  const members = columnNames.map(name => `'${name}', ${name}`).join(', ');
+  return `(
+    SELECT json_group_array(json_object(${members}))
+    FROM (SELECT * FROM ${tableName} ORDER BY ${ROW_ORDERS[tableName] ?? 'rowid'})
+  ) AS ${tableName}`;
+}
+
+/**
+ * Resolves to an object that maps each table name to its rows, in insertion order.
+ * One statement reads every table, so no write can fall between two of them.
+ */
+export async function readAllTables(database) {
+  const columnNames = await getColumnNames(database);
+  const subqueries = TABLE_NAMES.map(tableName =>
+    buildJsonSubquery(tableName, columnNames[tableName]),
+  );
+  const [jsonByTable] = await database.execute(
+    `SELECT ${subqueries.join(', ')}`,
+  );
+  return Object.fromEntries(
+    TABLE_NAMES.map(tableName => [
+      tableName,
+      JSON.parse(jsonByTable[tableName]),
+    ]),
+  );
+}
+
+/** Resolves to an object that maps each table name to its row count. */
+export async function countAllRows(database) {
+  const subqueries = TABLE_NAMES.map(
+    tableName => `(SELECT count(*) FROM ${tableName}) AS ${tableName}`,
+  );
+  const [rowCounts] = await database.execute(`SELECT ${subqueries.join(', ')}`);
+  return rowCounts;
+}
+
+function buildInsertCommands(tableName, columnNames, rows) {
+  const rowPlaceholder = `(${columnNames.map(() => '?').join(', ')})`;
+  const commands = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+    commands.push({
+      sql: `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES ${chunk.map(() => rowPlaceholder).join(', ')}`,
+      params: chunk.flatMap(row => columnNames.map(name => row[name])),
+    });
+  }
+  return commands;
+}
+
+/** Replaces every row in one transaction. tables has the shape that readAllTables returns. */
+export async function replaceAllTables(database, tables) {
+  const columnNames = await getColumnNames(database);
+  await database.executeBatch([
+    ...DELETE_COMMANDS,
+    ...TABLE_NAMES.flatMap(tableName =>
+      buildInsertCommands(tableName, columnNames[tableName], tables[tableName]),
+    ),
+  ]);
+}
+
+export function deleteAllRows(database) {
+  return database.executeBatch(DELETE_COMMANDS);
+}
+
+/** Rebuilds the file, which drops the free pages and the stale copies of rows that secure_delete misses. */
+export function vacuumDatabase(database) {
+  return database.execute('VACUUM');
+}
