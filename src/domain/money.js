@@ -144,3 +144,8 @@ export function formatAmountInput(minorUnits, currency) {
     ? ''
     : formatAmount(minorUnits, currency, {isCompact: true}).replaceAll(',', '');
 }
+
+/** Formats the nearest whole number of major units, for chart labels. */
+export function formatRoundedAmount(minorUnits, currency) {
+  return formatNumber(Math.round(minorUnits / 10 ** getDecimalCount(currency)));
+}

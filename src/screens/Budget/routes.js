@@ -1,1 +1,3 @@
-export const BUDGET_ROUTES = {};
+import PurchaseFormScreen from './PurchaseFormScreen';
+
+export const BUDGET_ROUTES = {PurchaseForm: PurchaseFormScreen};

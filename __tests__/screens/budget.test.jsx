@@ -1,0 +1,208 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {getCollectionItem} from '../../src/queries/collectionItems';
+import {listProfiles, setMonthlyBudget} from '../../src/queries/profiles';
+import {listPurchases} from '../../src/queries/purchases';
+import {createTestDatabase, PROFILE_ID} from '../support/database';
+import {insertItem, insertPurchase, PERFUME_ID} from '../support/purchases';
+import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+
+let database;
+let failure;
+
+const getItemPurchaseId = async () =>
+  (await getCollectionItem(database, PROFILE_ID, 'item')).purchaseId;
+const getLimit = async () =>
+  (await listProfiles(database))[0].monthlyBudgetMinorUnits;
+
+async function openTab(name) {
+  await renderApp({database});
+  await press(name, 'tab');
+}
+
+async function openItemForm() {
+  await openTab('Collection');
+  await press(/Shalimar/);
+}
+
+async function fillNewPurchase(amountText) {
+  await press('Add a purchase');
+  await enterText('Title', 'Musk');
+  await enterText('Amount', amountText);
+}
+
+beforeEach(async () => {
+  failure = null;
+  database = await createTestDatabase({getFailure: () => failure});
+});
+
+describe('month', () => {
+  test('leaves another currency out of the limit', async () => {
+    await setMonthlyBudget(database, PROFILE_ID, 10000);
+    await insertPurchase(database);
+    await insertPurchase(database, {id: 'dollars', currency: 'USD'});
+
+    await openTab('Budget');
+
+    expect(screen.getByText('85% of your limit')).toBeOnTheScreen();
+  });
+
+  test('states the excess above the limit', async () => {
+    await setMonthlyBudget(database, PROFILE_ID, 10000);
+    await insertPurchase(database, {amountMinorUnits: 10040});
+
+    await openTab('Budget');
+
+    expect(screen.getByText('0.40 over')).toBeOnTheScreen();
+  });
+
+  test('moves to the month of a saved purchase', async () => {
+    await openTab('Budget');
+    await press('Previous month');
+    await fillNewPurchase('85');
+
+    await press('Save');
+
+    expect(screen.getByRole('button', {name: /Musk/})).toBeOnTheScreen();
+  });
+
+  test('loads again on Retry after a failed read', async () => {
+    await insertPurchase(database, {date: '2026-12-05'});
+    await openTab('Budget');
+    failure = 'read';
+    await press('Previous month');
+    failure = null;
+
+    await press('Retry');
+
+    expect(screen.getByRole('button', {name: /Oud oil/})).toBeOnTheScreen();
+  });
+
+  test('restores a removed limit on Undo', async () => {
+    await setMonthlyBudget(database, PROFILE_ID, 10000);
+    await openTab('Budget');
+    await press(/Monthly limit/);
+    await press('Remove the limit');
+    expect(await getLimit()).toBeNull();
+
+    await press('Undo');
+
+    expect(await getLimit()).toBe(10000);
+  });
+});
+
+describe('purchase form', () => {
+  test('names the cause of an invalid amount and keeps its text', async () => {
+    await openTab('Budget');
+    await fillNewPurchase('1.005');
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /SAR has only 2 decimal places/,
+    );
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.005');
+  });
+
+  test('stays open when the write fails', async () => {
+    await openTab('Budget');
+    await fillNewPurchase('85');
+    failure = 'write';
+
+    await press('Save');
+
+    expect(screen.getByText('Could not save')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Musk');
+  });
+
+  test('takes an empty title from the linked perfume', async () => {
+    await insertItem(database);
+    await openTab('Budget');
+    await press('Add a purchase');
+    await press(/Linked perfume/);
+
+    fireEvent.press(screen.getAllByRole('button', {name: /^Shalimar/})[0]);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Shalimar');
+  });
+
+  test('links a collection item of its perfume', async () => {
+    await insertItem(database);
+    await insertPurchase(database, {perfumeId: PERFUME_ID});
+    await openTab('Budget');
+    await press(/Oud oil/);
+
+    await press(/Shalimar/, 'checkbox');
+    await press('Save');
+
+    expect(await getItemPurchaseId()).toBe('purchase');
+  });
+
+  test('restores the link of the item on Undo', async () => {
+    await insertItem(database);
+    await insertPurchase(database, {itemIds: ['item']});
+    await openTab('Budget');
+    await press(/Oud oil/);
+    await press('Delete purchase');
+    expect(await getItemPurchaseId()).toBeNull();
+
+    await press('Undo');
+
+    expect(await getItemPurchaseId()).toBe('purchase');
+  });
+});
+
+describe('collection item form', () => {
+  beforeEach(() => insertItem(database));
+
+  test('saves the link to a purchase recorded from it', async () => {
+    await openItemForm();
+    await press('Record price');
+    await enterText('Amount', '620');
+    await press('Save');
+
+    await press('Save');
+
+    expect(await listPurchases(database, PROFILE_ID)).toMatchObject([
+      {
+        id: await getItemPurchaseId(),
+        title: 'Shalimar',
+        perfumeId: PERFUME_ID,
+        amountMinorUnits: 62000,
+      },
+    ]);
+  });
+
+  test('links an existing purchase', async () => {
+    await insertPurchase(database);
+    await openItemForm();
+    await press('Link a purchase');
+    await press(/Oud oil/);
+
+    await press('Save');
+
+    expect(await getItemPurchaseId()).toBe('purchase');
+  });
+
+  test('unlinks its purchase', async () => {
+    await insertPurchase(database, {itemIds: ['item']});
+    await openItemForm();
+    await press('Unlink this purchase');
+
+    await press('Save');
+
+    expect(await getItemPurchaseId()).toBeNull();
+  });
+
+  test('keeps the link when its purchase is deleted and restored meanwhile', async () => {
+    await insertPurchase(database, {itemIds: ['item']});
+    await openItemForm();
+    await press(/Oud oil/);
+    await press('Delete purchase');
+    await press('Undo');
+
+    await press('Save');
+
+    expect(await getItemPurchaseId()).toBe('purchase');
+  });
+});
