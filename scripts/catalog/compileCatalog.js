@@ -2,6 +2,7 @@ import {mapById} from '../../src/catalog/createCatalog';
 import {getHeadacheRisk} from '../../src/catalog/headacheRisk';
 import {createPerfume} from '../../src/catalog/lookups';
 import {createNameKeys} from '../../src/catalog/nameKeys';
+import {buildNoteIndex} from '../../src/catalog/noteIndex';
 import {compareProminence, sortByName} from '../../src/catalog/sorting';
 
 const RECENT_YEAR_COUNT = 2;
@@ -62,13 +63,15 @@ function compileUnlabeledBottle({bottle, ...record}) {
 }
 
 /**
- * Turns source records into the records that the app bundles: derived fields
- * and name keys are added, and artwork descriptors are left out.
+ * Turns source records into the records that the app bundles: derived fields,
+ * name keys and the note index are added, and artwork descriptors are left out.
  */
 export function compileCatalog(sources) {
+  const perfumes = compilePerfumes(sources.perfumes, sources.notes);
   return {
     ...sources,
-    perfumes: compilePerfumes(sources.perfumes, sources.notes),
+    perfumes,
+    noteIndex: buildNoteIndex({perfumes, notes: sources.notes}),
     brands: compileNamedRecords(sources.brands, 'brands'),
     perfumers: compileNamedRecords(sources.perfumers, 'perfumers'),
     notes: compileNamedRecords(

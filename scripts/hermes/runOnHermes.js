@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {transformFileAsync} from '@babel/core';
 import {build} from 'esbuild';
+import {createPropertyEscapePolyfill} from './propertyEscapes';
 
 const BINARY_DIRECTORY_NAMES = {
   darwin: 'osx-bin',
@@ -65,17 +66,19 @@ export async function withTemporaryDirectory(callback) {
 export async function compileForHermes(entryFile, outputDirectory) {
   const scriptFile = path.join(outputDirectory, 'bundle.js');
   const bytecodeFile = path.join(outputDirectory, 'bundle.hbc');
-  await build({
+  const {outputFiles} = await build({
     entryPoints: [entryFile],
-    outfile: scriptFile,
+    write: false,
     bundle: true,
     format: 'iife',
     target: 'es2019',
     supported: {arrow: false},
-    banner: {js: PRELUDE},
     logLevel: 'error',
     plugins: [babelPlugin],
   });
+  const script = outputFiles[0].text;
+  const polyfill = createPropertyEscapePolyfill(script);
+  fs.writeFileSync(scriptFile, [PRELUDE, polyfill, script].join('\n'));
   execFileSync(HERMES_PATH, [
     ...['-O', '-w', '-emit-binary'],
     ...['-out', bytecodeFile, scriptFile],
@@ -85,7 +88,10 @@ export async function compileForHermes(entryFile, outputDirectory) {
 
 /** Runs Hermes bytecode and returns its output. Throws if the program does. */
 export function runBytecode(bytecodeFile) {
-  return execFileSync(HERMES_PATH, [bytecodeFile], {encoding: 'utf8'});
+  return execFileSync(HERMES_PATH, [bytecodeFile], {
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
 }
 
 /** Runs `entryFile` on the Hermes VM and resolves to what it logs. */

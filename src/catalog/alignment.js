@@ -35,7 +35,6 @@ const TEXT_COVERAGE_SHARE = 0.7;
 const CONTAINED_NAME_FACTOR = 0.9;
 const CONTAINED_NAME_EXTRA_WEIGHT = 1.2;
 
-// Hermes reads plain arrays faster than typed ones.
 const weights = new Array(CODE_COUNT).fill(0);
 const gapScores = new Array(CODE_COUNT).fill(0);
 const pairScores = new Array(CODE_COUNT ** 2).fill(MISMATCH_SCORE);

@@ -1,3 +1,5 @@
+import {cacheNoteIndex} from './noteIndex';
+
 export function mapById(records) {
   const recordsById = new Map();
   records.forEach(record => recordsById.set(record.id, record));
@@ -5,7 +7,8 @@ export function mapById(records) {
 }
 
 /** Adds the lookup maps to the record arrays of a compiled catalog. */
-export function createCatalog(records) {
+export function createCatalog({noteIndex, ...records}) {
+  cacheNoteIndex(records.perfumes, noteIndex);
   return {
     ...records,
     perfumesById: mapById(records.perfumes),

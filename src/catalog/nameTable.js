@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- A set of query words is a bit mask. */
 import {createKeyList, findKeyIndices} from './keyList';
 import {getNameKeys, SPELLING_SEPARATOR} from './nameKeys';
 

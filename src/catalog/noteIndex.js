@@ -5,56 +5,64 @@ const TIER_WEIGHTS = [
   {tier: 'top', weight: 1},
 ];
 
-const noteIndexesByCatalog = new WeakMap();
+// An index holds positions in one array of perfumes, so that array is its key.
+const noteIndexesByPerfumes = new WeakMap();
 
-function createPosting() {
-  return {perfumeIndices: [], weights: [], lastIndex: -1, parent: null};
+function createPosting(parentId = null) {
+  return {parentId, perfumeIndices: [], weights: []};
 }
 
-function buildNoteIndex({notes, perfumes}) {
-  // A prototype-free object: Hermes reads it faster than a Map of strings.
+/** Adds a perfume to a posting once, and returns the weight that it added. */
+function addToPosting({perfumeIndices, weights}, perfumeIndex, weight) {
+  if (perfumeIndices[perfumeIndices.length - 1] === perfumeIndex) {
+    return 0;
+  }
+  perfumeIndices.push(perfumeIndex);
+  weights.push(weight);
+  return weight;
+}
+
+/**
+ * Returns the inverted index of the pyramids, as plain JSON data.
+ * - `postings[noteId]` lists the perfumes that contain the note or one of its
+ *   children: their `perfumeIndices` and the note's tier `weights` in them.
+ * - `totalWeights[perfumeIndex]` sums the weights of a perfume's notes, each
+ *   child counting as its parent.
+ */
+export function buildNoteIndex({notes, perfumes}) {
   const postings = Object.create(null);
   notes.forEach(note => {
-    postings[note.id] = createPosting();
-  });
-  notes.forEach(note => {
-    postings[note.id].parent = postings[note.parentId] ?? null;
+    postings[note.id] = createPosting(note.parentId);
   });
 
   const totalWeights = perfumes.map(({pyramid}, perfumeIndex) => {
     let totalWeight = 0;
-    for (let tierIndex = 0; tierIndex < TIER_WEIGHTS.length; tierIndex++) {
-      const {tier, weight} = TIER_WEIGHTS[tierIndex];
-      const noteIds = pyramid[tier];
-      for (let index = 0; index < noteIds.length; index++) {
-        const noteId = noteIds[index];
-        let posting = postings[noteId] ?? (postings[noteId] = createPosting());
-        while (posting && posting.lastIndex !== perfumeIndex) {
-          posting.lastIndex = perfumeIndex;
-          posting.perfumeIndices.push(perfumeIndex);
-          posting.weights.push(weight);
-          posting = posting.parent;
-          totalWeight += posting ? 0 : weight;
-        }
-      }
-    }
+    TIER_WEIGHTS.forEach(({tier, weight}) => {
+      pyramid[tier].forEach(noteId => {
+        // A custom perfume may hold a note that the catalog lacks.
+        const posting = (postings[noteId] ??= createPosting());
+        const parent = posting.parentId && postings[posting.parentId];
+        const addedWeight = addToPosting(posting, perfumeIndex, weight);
+        totalWeight += parent
+          ? addToPosting(parent, perfumeIndex, weight)
+          : addedWeight;
+      });
+    });
     return totalWeight;
   });
   return {postings, totalWeights};
 }
 
-/**
- * Returns the inverted index of the catalog's pyramids, built on first use.
- * - `postings[noteId]` lists the perfumes that contain the note or one of its
- *   children: their `perfumeIndices` and the note's tier `weights` in them.
- * - `totalWeights[perfumeIndex]` sums the weights of a perfume's parentless
- *   notes, each child counting as its parent.
- */
+export function cacheNoteIndex(perfumes, noteIndex) {
+  noteIndexesByPerfumes.set(perfumes, noteIndex);
+}
+
+/** Returns the catalog's note index, building it unless it is cached. */
 export function getNoteIndex(catalog) {
-  if (!noteIndexesByCatalog.has(catalog)) {
-    noteIndexesByCatalog.set(catalog, buildNoteIndex(catalog));
+  if (!noteIndexesByPerfumes.has(catalog.perfumes)) {
+    cacheNoteIndex(catalog.perfumes, buildNoteIndex(catalog));
   }
-  return noteIndexesByCatalog.get(catalog);
+  return noteIndexesByPerfumes.get(catalog.perfumes);
 }
 
 /** Returns the ascending indices of the perfumes with a note or a child of it. */

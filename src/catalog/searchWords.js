@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- A set of query words is a bit mask. */
 import {normalizeText} from './normalizeText';
 
 // No name is this long, so the rest of a pasted text is not read.

@@ -18,7 +18,7 @@ export function findSimilarPerfumes(catalog, perfumeId) {
   const {postings, totalWeights} = getNoteIndex(catalog);
   const sourcePostings = new Set(
     getPerfumeNoteIds(perfumes[sourceIndex]).map(
-      noteId => postings[noteId].parent ?? postings[noteId],
+      noteId => postings[postings[noteId].parentId ?? noteId],
     ),
   );
 

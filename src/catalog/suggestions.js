@@ -7,6 +7,7 @@ import {removeGenericWords, splitQuery} from './searchWords';
 import {selectTopIndices} from './sorting';
 
 const MAX_SUGGESTION_COUNT = 5;
+// A longer phonetic key is pasted prose, not a misspelled brand and name.
 const MAX_KEY_LENGTH = 60;
 const MAX_BRAND_WORD_COUNT = 4;
 const MAX_BRAND_READING_COUNT = 3;
@@ -25,7 +26,7 @@ const SCORE_PER_RANK_WEIGHT = 0.004;
 const INITIALS_PATTERN = /^[a-z]{2,5}$/;
 
 function getKey(words) {
-  return getPhoneticKey(words.join(' ')).slice(0, MAX_KEY_LENGTH);
+  return getPhoneticKey(words.join(' '));
 }
 
 function findNearRecords(nameTable, words) {
@@ -41,7 +42,7 @@ function findBrandsByInitials({brands}, words) {
     return [];
   }
   const getInitials = name => name.replace(/(\S)\S* ?/g, '$1');
-  return findKeyIndices(brands.spaced, SPELLING_SEPARATOR + text[0])
+  return findKeyIndices(brands.joined, SPELLING_SEPARATOR + text[0])
     .filter(index => getInitials(brands.keys[index].en) === text)
     .map(recordIndex => ({recordIndex, score: 1}));
 }
@@ -121,8 +122,12 @@ function matchNote({notes, noteIndex}, words) {
 export function suggestPerfumes(searchIndex, text) {
   const {records} = searchIndex.perfumes;
   const words = removeGenericWords(splitQuery(text));
+  const key = getKey(words);
+  if (key.length > MAX_KEY_LENGTH) {
+    return [];
+  }
   const matches = [
-    ...findNearSpellings(searchIndex.perfumes, getKey(words), {
+    ...findNearSpellings(searchIndex.perfumes, key, {
       candidateCount: CANDIDATE_COUNTS.perfume,
     }),
     ...findBrandReadings(searchIndex, words).flatMap(reading =>
