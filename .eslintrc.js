@@ -52,7 +52,7 @@ module.exports = {
     'ios/',
     'build/',
     'src/generated/',
-    'screenshots/',
+    '/screenshots/',
     'test-results/',
     '!.*.js',
   ],

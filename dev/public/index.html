@@ -23,6 +23,14 @@
       * {
         scrollbar-width: none;
       }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+      /* The slider's web build applies `inverted` to touches only, not to its track. */
+      [dir='rtl'] [role='slider'] {
+        direction: rtl;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
 const READ_STATEMENT = /^\s*(SELECT|WITH|EXPLAIN|PRAGMA)\b/i;
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'temp_store'];
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
 
 /**

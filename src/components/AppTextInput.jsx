@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     fontFamily: FONTS.regular,
     fontSize: 15,
-    outlineWidth: 0,
   },
   left: {textAlign: 'left'},
   right: {textAlign: 'right'},

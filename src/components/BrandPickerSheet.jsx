@@ -15,7 +15,7 @@ function BrandPickerSheet({selectedId, renderHeader, onSelect, onClose}) {
   return (
     <Sheet title={t('search.filters.brand')} isTall onClose={onClose}>
       <SearchableList
-        placeholder={t('search.searchBrands')}
+        placeholder={t('search.placeholders.brands')}
         findRecords={text =>
           text
             ? searchEntities(searchIndex, text).brands

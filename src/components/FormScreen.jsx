@@ -27,6 +27,7 @@ function FormScreen({
   form,
   title,
   submitTitle,
+  submitVariant,
   headerActions,
   hasBackButton,
   onFinished,
@@ -43,7 +44,10 @@ function FormScreen({
   usePreventRemove(
     (form.isDirty || form.isSaving) && !form.isFinished,
     ({data}) => {
-      if (!form.isSaving) {
+      // Only a restore resets the stack, and the user has confirmed that it replaces everything.
+      if (data.action.type === 'RESET') {
+        navigation.dispatch(data.action);
+      } else if (!form.isSaving) {
         setBlockedAction(data.action);
       }
     },
@@ -83,6 +87,7 @@ function FormScreen({
             )}
             <Button
               title={submitTitle ?? t('common.save')}
+              variant={submitVariant}
               isBusy={form.isSaving}
               onPress={form.submit}
             />

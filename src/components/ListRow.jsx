@@ -27,7 +27,11 @@ function ListRow({
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
       <Column isFlexible style={styles.text}>
-        <AppText variant="subtitle" color={titleColor} numberOfLines={2}>
+        <AppText
+          variant="subtitle"
+          color={titleColor}
+          isVerbatim
+          numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -30,7 +30,7 @@ function NotePickerSheet({title, selectedIds, onToggle, onClose}) {
       onClose={onClose}
       footer={<Button title={t('common.done')} isFlexible onPress={onClose} />}>
       <SearchableList
-        placeholder={t('search.searchNotes')}
+        placeholder={t('search.placeholders.notes')}
         findRecords={text =>
           text ? searchEntities(searchIndex, text).notes : allNotes
         }

@@ -9,6 +9,8 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 export async function prepareDatabase(database) {
   await database.execute('PRAGMA foreign_keys = ON');
   await database.execute('PRAGMA secure_delete = ON');
+  // Android gives SQLite no writable temporary directory.
+  await database.execute('PRAGMA temp_store = MEMORY');
 
   const [{user_version: storedVersion}] = await database.execute(
     'PRAGMA user_version',

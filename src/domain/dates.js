@@ -4,6 +4,7 @@ import moment from 'moment';
 // Arithmetic runs in UTC, where every day has 24 hours.
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Returns the local calendar date of a Date or an ISO 8601 timestamp. */
 export function getLocalDate(instant) {
@@ -19,7 +20,8 @@ export function addDays(date, dayCount) {
 }
 
 export function countDaysBetween(startDate, endDate) {
-  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+  // Date.parse reads a date without a time as UTC, and is far cheaper than moment over a whole collection.
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
 /** Returns dayCount consecutive dates, oldest first, ending with endDate. */
@@ -53,6 +55,16 @@ export function getMonthRange(month) {
     startDate: `${month}-01`,
     endDate: moment.utc(month, MONTH_FORMAT).endOf('month').format(DATE_FORMAT),
   };
+}
+
+/** Returns the range of month itself, of its year, or of all time, as unit is 'month', 'year' or 'all'. */
+export function getPeriodRange({unit, month}) {
+  if (unit === 'month') {
+    return getMonthRange(month);
+  }
+  const [firstYear, lastYear] =
+    unit === 'year' ? [month.slice(0, 4), month.slice(0, 4)] : ['0001', '9999'];
+  return {startDate: `${firstYear}-01-01`, endDate: `${lastYear}-12-31`};
 }
 
 export function getMillisecondsUntilNextHour(instant) {

@@ -19,9 +19,12 @@ export const LANGUAGES = {
 export function createLocalizer(t, language) {
   const {direction, fieldSuffix, firstWeekdayIndex, otherLanguage} =
     LANGUAGES[language];
-  const {months, shortMonths, weekdays, weekdayInitials} = t('dates', {
-    returnObjects: true,
-  });
+  const [months, shortMonths, weekdays, weekdayInitials] = [
+    'dates.months',
+    'dates.shortMonths',
+    'dates.weekdays',
+    'dates.weekdayInitials',
+  ].map(key => t(key, {returnObjects: true}));
 
   /** format is a key of dates.formats. */
   function formatDate(date, format = 'dayMonthYear') {

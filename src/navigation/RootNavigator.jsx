@@ -7,6 +7,7 @@ import {useLanguage} from '../context/LanguageContext';
 import {useProfile} from '../context/ProfileContext';
 import {useTheme} from '../context/ThemeContext';
 import MedalCelebration from '../screens/Medals/MedalCelebration';
+import MeditationMonitor from '../screens/Wellbeing/MeditationMonitor';
 import {DIARY_ROUTES, LAUNCH_ROUTES} from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -52,6 +53,7 @@ function RootNavigator() {
           </Stack.Navigator>
         </NavigationContainer>
         {profile && <MedalCelebration />}
+        {profile && <MeditationMonitor />}
       </OverlayHost>
       <SnackbarHost />
     </>

@@ -5,3 +5,17 @@ export async function listTriggerNoteIds(database, profileId) {
   );
   return rows.map(row => row.noteId);
 }
+
+export function addTriggerNote(database, profileId, noteId, timestamp) {
+  return database.execute(
+    'INSERT INTO triggerNotes (profileId, noteId, addedAt) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+    [profileId, noteId, timestamp],
+  );
+}
+
+export function removeTriggerNote(database, profileId, noteId) {
+  return database.execute(
+    'DELETE FROM triggerNotes WHERE profileId = ? AND noteId = ?',
+    [profileId, noteId],
+  );
+}

@@ -87,6 +87,12 @@ export function getProfileColors(profileColor, isDark) {
     : {accent: profileColor, accentSurface: mixColors(WHITE, profileColor, 10)};
 }
 
+/** Limits lightness, so that a colorless bottle still tints its backdrop and a black one does not gray it out. */
+function getBackdropTint(color) {
+  const {h, s, l} = tinycolor(color ?? NEUTRAL_BOTTLE).toHsl();
+  return {h, s: Math.min(s, 0.8), l: Math.min(Math.max(l, 0.38), 0.55)};
+}
+
 export function createTheme(profileColor, isDark) {
   const baseColors = isDark ? DARK_COLORS : LIGHT_COLORS;
   return {
@@ -101,7 +107,7 @@ export function createTheme(profileColor, isDark) {
     getBackdropColor: (tintColor, percent = 12) =>
       mixColors(
         isDark ? DARK_TINT_BASE : WHITE,
-        tintColor ?? NEUTRAL_BOTTLE,
+        getBackdropTint(tintColor),
         percent,
       ),
   };

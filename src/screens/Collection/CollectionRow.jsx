@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import PerfumeRow from '../../components/PerfumeRow';
@@ -22,11 +23,10 @@ function CollectionRow({item, isFocused, onPress, onMoveToOwned, onDelete}) {
     wearCount > 0
       ? t('collection.wornCount', {count: wearCount})
       : t('collection.notWorn');
-  const facts = [
-    brandName,
+  const usageText = joinFacts([
     sizeMl && t('collection.size', {size: sizeMl}),
-    !isWished && wearText,
-  ];
+    wearText,
+  ]);
   const badges = (
     <>
       {rating !== null && <RatingBadge rating={rating} />}
@@ -44,7 +44,7 @@ function CollectionRow({item, isFocused, onPress, onMoveToOwned, onDelete}) {
         }}>
         <PerfumeRow
           perfume={perfume}
-          subtitle={joinFacts(facts)}
+          subtitle={brandName ?? ''}
           trailing={
             isWished ? null : (
               <Column gap="xs" align="flex-end">
@@ -56,10 +56,14 @@ function CollectionRow({item, isFocused, onPress, onMoveToOwned, onDelete}) {
           onAccessibilityAction={onDelete}
           onPress={onPress}
           style={styles.row}>
-          {isWished && (
+          {isWished ? (
             <Row gap="xs" isWrapped>
               {badges}
             </Row>
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {usageText}
+            </AppText>
           )}
         </PerfumeRow>
         {isWished && (

@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../components/Chip';
 import Rail from '../../components/Rail';
 import {useTriggerNoteIds} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
+import {spacing} from '../../theme/metrics';
 import ActiveFilterChips from './ActiveFilterChips';
 import FilterSheet from './FilterSheet';
 
@@ -21,7 +23,7 @@ function FilterBar({filters, onChange}) {
   ].filter(Boolean);
 
   return (
-    <>
+    <View style={styles.bar}>
       {/* The key returns the rail to its start, where a newly selected chip appears. */}
       <Rail key={JSON.stringify(filters)} gap="sm">
         <ActiveFilterChips filters={filters} onUpdate={updateFilters} />
@@ -54,8 +56,10 @@ function FilterBar({filters, onChange}) {
           onClose={() => setOpenFilterName(null)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({bar: {paddingBottom: spacing.sm}});
 
 export default memo(FilterBar);

@@ -9,7 +9,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import DiscImage from '../../components/DiscImage';
-import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
 import RiskBadge from '../../components/RiskBadge';
 import Row from '../../components/Row';
 import {useCatalog, useTriggerNoteIds} from '../../context/CatalogContext';
@@ -36,16 +36,13 @@ function HeadachePanel({perfume}) {
         <RiskBadge risk={risk} />
       </Row>
       {triggerNotes.length > 0 && (
-        <Card fill="dangerSurface" style={styles.triggers}>
-          <Icon glyph={ShieldAlert} size={20} color="danger" />
-          <Column isFlexible>
-            <AppText variant="label" color="danger">
-              {t('perfume.containsTriggers', {
-                notes: joinList(triggerNotes.map(note => localize(note))),
-              })}
-            </AppText>
-          </Column>
-        </Card>
+        <Notice
+          tone="danger"
+          icon={ShieldAlert}
+          text={t('perfume.containsTriggers', {
+            notes: joinList(triggerNotes.map(note => localize(note))),
+          })}
+        />
       )}
       {flaggedNotes.map(note => (
         <Row key={note.id} gap="md" align="flex-start">
@@ -77,7 +74,6 @@ function HeadachePanel({perfume}) {
 
 const styles = StyleSheet.create({
   panel: {gap: spacing.md},
-  triggers: {flexDirection: 'row', alignItems: 'center'},
 });
 
 export default HeadachePanel;

@@ -1,14 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
+import Trophy from 'lucide-react-native/icons/trophy';
 import {getPerfume, getPerfumeNoteIds} from '../../catalog/lookups';
 import Column from '../../components/Column';
+import ExportCardButton from '../../components/ExportCardButton';
 import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import {useCatalog} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
 import {useQuery} from '../../hooks/useQuery';
+import {joinFacts} from '../../i18n/createLocalizer';
 import {listPerfumeItems} from '../../queries/collectionItems';
-import AwardList from './AwardList';
 import DiarySection from './DiarySection';
 import HeadachePanel from './HeadachePanel';
 import HeroScrollView from './HeroScrollView';
@@ -25,6 +27,10 @@ function PerfumeScreen({navigation, route}) {
   const perfume = getPerfume(useCatalog(), perfumeId);
   const itemsQuery = useQuery(listPerfumeItems, perfumeId);
 
+  const awardsText = perfume.awards
+    .map(award => joinFacts([localize(award, 'title'), award.year]))
+    .join('\n');
+
   const headerActions = !perfume.isUnknown && (
     <>
       {perfume.isCustom && (
@@ -34,16 +40,7 @@ function PerfumeScreen({navigation, route}) {
           onPress={() => navigation.navigate('CustomPerfumeForm', {perfumeId})}
         />
       )}
-      <IconButton
-        icon={Share}
-        label={t('common.exportCard')}
-        onPress={() =>
-          navigation.navigate('ExportCard', {
-            subjectKind: 'perfume',
-            subjectId: perfumeId,
-          })
-        }
-      />
+      <ExportCardButton subjectKind="perfume" subjectId={perfumeId} />
     </>
   );
 
@@ -56,7 +53,9 @@ function PerfumeScreen({navigation, route}) {
         hero={<PerfumeCarousel perfume={perfume} />}>
         <Column isInset gap="lg">
           <PerfumeSummary perfume={perfume} />
-          <AwardList awards={perfume.awards} />
+          {perfume.awards.length > 0 && (
+            <Notice tone="warning" icon={Trophy} text={awardsText} />
+          )}
         </Column>
         {getPerfumeNoteIds(perfume).length > 0 && <Pyramid perfume={perfume} />}
         <Column isInset gap="lg">

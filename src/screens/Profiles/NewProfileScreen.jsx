@@ -1,8 +1,10 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {v4 as createId} from 'uuid';
-import Button from '../../components/Button';
+import Column from '../../components/Column';
 import FormScreen from '../../components/FormScreen';
+import TextButton from '../../components/TextButton';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
 import {useServices} from '../../context/ServicesContext';
@@ -12,6 +14,7 @@ import {PROFILE_EMOJIS, validateProfile} from '../../domain/profile';
 import {useForm} from '../../hooks/useForm';
 import {createProfile} from '../../queries/profiles';
 import {PROFILE_COLORS} from '../../theme/colors';
+import {spacing} from '../../theme/metrics';
 import PrivacyNote from './PrivacyNote';
 import ProfileFields from './ProfileFields';
 import WelcomeBanner from './WelcomeBanner';
@@ -54,21 +57,25 @@ function NewProfileScreen({navigation}) {
         hasBackButton={!isFirstProfile}
         onFinished={() => selectProfile(form.values.id)}>
         {isFirstProfile && (
-          <WelcomeBanner height={148} subtitle={t('profiles.welcome')} />
+          <Column>
+            <WelcomeBanner height={148} subtitle={t('profiles.welcome')} />
+            <TextButton
+              icon={ArchiveRestore}
+              title={t('profiles.restore')}
+              onPress={() => navigation.navigate('Restore')}
+              style={styles.restore}
+            />
+          </Column>
         )}
         <ProfileFields form={form} />
-        {isFirstProfile && (
-          <Button
-            variant="secondary"
-            icon={ArchiveRestore}
-            title={t('profiles.restore')}
-            onPress={() => navigation.navigate('Restore')}
-          />
-        )}
         <PrivacyNote />
       </FormScreen>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  restore: {alignSelf: 'center', marginBottom: -spacing.lg},
+});
 
 export default NewProfileScreen;

@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {getPerfume} from '../../catalog/lookups';
 import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
 import Column from '../../components/Column';
-import PerfumeImage from '../../components/PerfumeImage';
+import PerfumeChip from '../../components/PerfumeChip';
 import Rail from '../../components/Rail';
 import {useCatalog} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
@@ -14,7 +13,7 @@ const PICK_COUNT = 12;
 
 /** Recently worn and owned perfumes, one tap each. */
 function QuickPicks({excludedIds, onSelect}) {
-  const {t, localize} = useLanguage();
+  const {t} = useLanguage();
   const catalog = useCatalog();
   const perfumes = useFamiliarPerfumeIds()
     .filter(perfumeId => !excludedIds.includes(perfumeId))
@@ -33,13 +32,10 @@ function QuickPicks({excludedIds, onSelect}) {
       <View style={styles.fullBleed}>
         <Rail gap="sm">
           {perfumes.map(perfume => (
-            <Chip
+            <PerfumeChip
               key={perfume.id}
-              title={localize(perfume)}
-              leading={
-                <PerfumeImage perfume={perfume} width={28} height={34} />
-              }
-              onPress={() => onSelect(perfume)}
+              perfume={perfume}
+              onPress={onSelect}
             />
           ))}
         </Rail>
