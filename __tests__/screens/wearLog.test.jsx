@@ -1,27 +1,17 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {getWearEntry, saveWearEntry} from '../../src/queries/wearEntries';
+import {getWearEntry} from '../../src/queries/wearEntries';
+import {createTestDatabase, PROFILE_ID, TODAY} from '../support/database';
 import {
-  createTestDatabase,
-  PROFILE_ID,
-  TIMESTAMP,
-  TODAY,
-} from '../support/database';
+  markMedalsCelebrated,
+  saveTestEntry,
+  SHALIMAR,
+} from '../support/records';
 import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
 
-const SHALIMAR = 'guerlain-shalimar';
-
-async function createDiary(entryFields, databaseOptions) {
-  const database = await createTestDatabase(databaseOptions);
-  const entry = {
-    id: 'entry',
-    date: '2027-01-09',
-    perfumeIds: [SHALIMAR],
-    mood: 'calm',
-    occasion: 'work',
-    ...entryFields,
-  };
-  await saveWearEntry(database, PROFILE_ID, entry, TIMESTAMP);
-  await database.execute('UPDATE medals SET isCelebrated = 1');
+async function createDiary(entryFields) {
+  const database = await createTestDatabase();
+  await saveTestEntry(database, {date: '2027-01-09', ...entryFields});
+  await markMedalsCelebrated(database);
   return database;
 }
 

@@ -1,0 +1,94 @@
+import {screen} from '@testing-library/react-native';
+import {openEmptyDatabase, createTestDatabase} from '../support/database';
+import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {saveTestItem} from '../support/records';
+
+test('starts in the device language', async () => {
+  await renderApp({
+    database: await openEmptyDatabase(),
+    profileName: null,
+    services: {getDeviceLocale: () => 'ar-KW'},
+  });
+
+  expect(
+    screen.getByRole('button', {name: 'إنشاء الملف الشخصي'}),
+  ).toBeOnTheScreen();
+});
+
+test('opens Home after the first profile is created', async () => {
+  await renderApp({database: await openEmptyDatabase(), profileName: null});
+
+  await enterText('Name', ' Noor ');
+  await press('Create profile');
+
+  expect(
+    await screen.findByRole('button', {name: 'Switch profile: Noor'}),
+  ).toBeOnTheScreen();
+});
+
+test('remembers the chosen language', async () => {
+  const {services} = await renderApp({profileName: null});
+
+  await press('العربية');
+
+  expect(await services.settingsStorage.getItem('language')).toBe('ar');
+});
+
+test('opens the diary on Retry after the database failed to open', async () => {
+  const database = await createTestDatabase();
+  const openDatabase = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'))
+    .mockResolvedValue(database);
+  await renderApp({database, profileName: null, services: {openDatabase}});
+  expect(screen.getByText('Could not open your diary')).toBeOnTheScreen();
+
+  await press('Retry');
+
+  expect(await screen.findByText('Whose diary is it today?')).toBeOnTheScreen();
+});
+
+test('shows the crash screen when rendering throws', async () => {
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  const clock = {
+    now() {
+      throw new Error('clock is unavailable');
+    },
+  };
+
+  await renderApp({profileName: null, services: {clock}});
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+test('offers Retry when a query fails', async () => {
+  const {database} = await renderApp();
+  jest
+    .spyOn(database, 'execute')
+    .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await press('Collection', 'tab');
+
+  await press('Retry');
+
+  expect(
+    screen.getByText('Add your first perfume from the encyclopedia'),
+  ).toBeOnTheScreen();
+});
+
+test("drops one profile's Undo when another is selected", async () => {
+  const database = await createTestDatabase();
+  await saveTestItem(database);
+  await renderApp({database});
+  await press('Collection', 'tab');
+  await press(/^Shalimar/);
+  await press('Remove from collection');
+  await advanceTime(500);
+
+  await press('Switch profile: A');
+  await press('B', 'radio');
+
+  expect(screen.queryByRole('button', {name: 'Undo'})).not.toBeOnTheScreen();
+});
