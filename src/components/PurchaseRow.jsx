@@ -10,8 +10,8 @@ import ListRow from './ListRow';
 import PurchaseImage from './PurchaseImage';
 
 /** The amount names its currency only if that differs from the profile's. */
-function PurchaseRow({purchase, onPress}) {
-  const {t, formatRelativeDate} = useLanguage();
+function PurchaseRow({purchase, isYearOmitted = false, onPress}) {
+  const {t, formatDate, formatRelativeDate} = useLanguage();
   const {profile} = useProfile();
   const today = useToday();
   const formatMoney = useMoneyFormatter();
@@ -21,9 +21,10 @@ function PurchaseRow({purchase, onPress}) {
   return (
     <ListRow
       title={purchase.title}
-      isTitleVerbatim
       subtitle={joinFacts([
-        formatRelativeDate(purchase.date, today),
+        isYearOmitted
+          ? formatDate(purchase.date, 'dayMonth')
+          : formatRelativeDate(purchase.date, today),
         t(`budget.categories.${purchase.category}`),
       ])}
       leading={<PurchaseImage purchase={purchase} />}

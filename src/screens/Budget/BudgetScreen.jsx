@@ -94,7 +94,11 @@ function BudgetScreen({navigation, route}) {
         resetKey={month}
         data={purchases}
         renderItem={({item}) => (
-          <PurchaseRow purchase={item} onPress={() => openForm(item.id)} />
+          <PurchaseRow
+            purchase={item}
+            isYearOmitted={month !== currentMonth}
+            onPress={() => openForm(item.id)}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={

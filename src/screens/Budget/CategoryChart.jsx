@@ -15,14 +15,12 @@ function CategoryChart({categoryTotals, currency}) {
   const {colors} = useTheme();
   const formatMoney = useMoneyFormatter();
   const chartColors = getChartColors(colors.accent);
-  const segments = categoryTotals
-    .map(({category, minorUnits}, index) => ({
-      key: category,
-      title: t(`budget.categoryTotals.${category}`),
-      value: minorUnits,
-      color: chartColors[index],
-    }))
-    .filter(segment => segment.value > 0);
+  const segments = categoryTotals.map(({category, minorUnits}, index) => ({
+    key: category,
+    title: t(`budget.categoryTotals.${category}`),
+    value: minorUnits,
+    color: chartColors[index],
+  }));
   const totals = joinList(
     segments.map(
       ({title, value}) => `${title} ${formatMoney(value, currency)}`,
@@ -48,7 +46,10 @@ function CategoryChart({categoryTotals, currency}) {
               <AppText variant="label" weight="regular">
                 {title}
               </AppText>
-              <AppText variant="label" weight="semibold">
+              <AppText
+                variant="label"
+                weight={value > 0 ? 'semibold' : 'regular'}
+                color={value > 0 ? 'textPrimary' : 'textSecondary'}>
                 {formatAmount(value, currency)}
               </AppText>
             </Row>

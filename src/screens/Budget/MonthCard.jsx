@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import MonthSwitcher from '../../components/MonthSwitcher';
 import {radii, spacing} from '../../theme/metrics';
@@ -16,7 +17,17 @@ function MonthCard({month, currentMonth, summary, onMonthChange}) {
         onChange={onMonthChange}
       />
       <View style={styles.total}>
-        {summary && <MonthTotal totalMinorUnits={summary.totalMinorUnits} />}
+        {summary ? (
+          <MonthTotal totalMinorUnits={summary.totalMinorUnits} />
+        ) : (
+          <AppText
+            aria-hidden
+            variant="largeFigure"
+            color="textSecondary"
+            isCentered>
+            —
+          </AppText>
+        )}
       </View>
       <MonthlyLimitButton />
     </Card>
@@ -25,7 +36,7 @@ function MonthCard({month, currentMonth, summary, onMonthChange}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.none, padding: spacing.xs, borderRadius: radii.hero},
-  total: {minHeight: 46, paddingHorizontal: spacing.md},
+  total: {paddingHorizontal: spacing.md},
 });
 
 export default MonthCard;

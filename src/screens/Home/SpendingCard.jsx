@@ -24,18 +24,17 @@ function SpendingFigures({purchases}) {
   const formatMoney = useMoneyFormatter();
   const {totalMinorUnits} = summarizePurchases(purchases, currency);
   const totalText = formatMoney(totalMinorUnits, currency, {isCompact: true});
+  const isLong = totalText.length > MAXIMUM_FIGURE_LENGTH;
   const usage =
     limitMinorUnits && getBudgetUsage(totalMinorUnits, limitMinorUnits);
 
   return (
     <Column gap="sm" style={styles.figures}>
       <AppText
-        variant={
-          totalText.length > MAXIMUM_FIGURE_LENGTH ? 'subtitle' : 'figure'
-        }
+        variant={isLong ? 'subtitle' : 'figure'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}>
+        maxFontSizeMultiplier={isLong ? 1 : 1.15}>
         {totalText}
       </AppText>
       {usage ? (
