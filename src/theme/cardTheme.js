@@ -24,10 +24,10 @@ export const CARD_SIZES = {
     padding: 68,
     gap: 28,
     headingGutter: 64,
-    gutter: 424,
+    gutter: 448,
     textHeight: 830,
     titleSize: 68,
-    bodySize: 29,
+    bodySize: 28,
     footnoteSize: 18,
   },
   portrait: {
@@ -39,9 +39,9 @@ export const CARD_SIZES = {
     gap: 28,
     headingGutter: 64,
     gutter: 64,
-    textHeight: 570,
+    textHeight: 560,
     titleSize: 68,
-    bodySize: 29,
+    bodySize: 27,
     footnoteSize: 18,
   },
   story: {
@@ -53,9 +53,9 @@ export const CARD_SIZES = {
     gap: 44,
     headingGutter: 64,
     gutter: 64,
-    textHeight: 830,
+    textHeight: 800,
     titleSize: 78,
-    bodySize: 35,
+    bodySize: 33,
     footnoteSize: 22,
   },
   landscape: {
@@ -67,7 +67,7 @@ export const CARD_SIZES = {
     gap: 12,
     headingGutter: 404,
     gutter: 404,
-    textHeight: 470,
+    textHeight: 480,
     titleSize: 52,
     bodySize: 23,
     footnoteSize: 14,
@@ -90,7 +90,7 @@ const BODY_STYLES = {
 const BODY_LINE_HEIGHT = 1.6;
 
 /** The space above each section, as a multiple of the body size. */
-export const SECTION_SPACING = 0.6;
+export const SECTION_SPACING = 0.7;
 
 /** Returns {fontFamily, color, fontSize, lineHeight, paddingBottom}, in pixels; color is a key of getCardColors. */
 export function getCardTextStyle({variant, isArabic, titleSize, bodySize}) {

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import CatalogImage from '../../components/CatalogImage';
 import Gradient from '../../components/Gradient';
@@ -11,13 +11,18 @@ const FLOOR_RADIUS = 16;
 function CardArch({bounds}) {
   const {content, colors, toPoints, onReady} = useCard();
   const {arch, frames} = arrangeArtwork(content, bounds);
-  const pendingIndexes = useRef(new Set(frames.keys())).current;
+  const [loadedIndexes, setLoadedIndexes] = useState(new Set());
+  const isLoaded = loadedIndexes.size === frames.length;
+  const markLoaded = index =>
+    setLoadedIndexes(indexes => new Set(indexes).add(index));
+  const reportReady = useEffectEvent(() => onReady?.());
 
-  function markLoaded(index) {
-    if (pendingIndexes.delete(index) && pendingIndexes.size === 0) {
-      onReady?.();
+  // An effect runs after the render that shows the last image; onLoadEnd can precede it.
+  useEffect(() => {
+    if (isLoaded) {
+      reportReady();
     }
-  }
+  }, [isLoaded]);
 
   return (
     <View

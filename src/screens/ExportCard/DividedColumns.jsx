@@ -24,7 +24,7 @@ function DividedColumns({children}) {
 }
 
 const styles = StyleSheet.create({
-  rule: {position: 'absolute', bottom: 0, alignSelf: 'center'},
+  rule: {position: 'absolute', bottom: 0, left: '50%'},
 });
 
 export default DividedColumns;

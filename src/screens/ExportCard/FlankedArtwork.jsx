@@ -7,11 +7,12 @@ const ARCH_MARGIN = 30;
 /** Puts the artwork in the gutter between the English and Arabic columns of its children. */
 function FlankedArtwork({children}) {
   const {size, toPoints} = useCard();
-  const width = toPoints(size.gutter - 2 * ARCH_MARGIN);
+  const columnWidth = (size.width - 2 * size.padding - size.gutter) / 2;
+  const marginHorizontal = toPoints(columnWidth + ARCH_MARGIN);
 
   return (
     <View style={styles.container}>
-      <View style={[styles.gutter, {width}]}>
+      <View style={[StyleSheet.absoluteFill, {marginHorizontal}]}>
         <CardArtwork />
       </View>
       {children}
@@ -21,7 +22,6 @@ function FlankedArtwork({children}) {
 
 const styles = StyleSheet.create({
   container: {flex: 1, justifyContent: 'center'},
-  gutter: {position: 'absolute', top: 0, bottom: 0, alignSelf: 'center'},
 });
 
 export default FlankedArtwork;

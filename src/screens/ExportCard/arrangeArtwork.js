@@ -3,8 +3,14 @@ const BOTTLE_ASPECT_RATIO = 0.8;
 const MAXIMUM_BOTTLE_HEIGHT = 860;
 const MAXIMUM_EMBLEM_HEIGHT = 240;
 
-const ARCH_ASPECT_RATIOS = {minimum: 0.58, maximum: 1.45};
+const ARCH_ASPECT_RATIOS = {minimum: 0.62, maximum: 1.45};
+// As fractions of the arch's height.
 const FLOOR_MARGIN = 0.04;
+const BOTTLE_HEIGHTS = {alone: 0.9, belowEmblem: 0.62};
+// As fractions of the space above the bottles.
+const EMBLEM_BOUNDS = {width: 0.64, height: 0.62, centerY: 0.6};
+// Raises a smaller bottle, so that it stands behind the central one.
+const PERSPECTIVE_LIFT = 0.15;
 const EMBLEM_SHAPES = {
   plate: {aspectRatio: 1.5, cornerRadius: 0.06},
   disc: {aspectRatio: 1, cornerRadius: 0.5},
@@ -21,11 +27,11 @@ const BOTTLE_GROUPS = {
     ],
   },
   3: {
-    widthInBottles: 2.15,
+    widthInBottles: 2.05,
     slots: [
       {offset: 0, scale: 1},
-      {offset: -0.64, scale: 0.8},
-      {offset: 0.64, scale: 0.8},
+      {offset: -0.62, scale: 0.8},
+      {offset: 0.62, scale: 0.8},
     ],
   },
 };
@@ -43,7 +49,10 @@ function arrangeBottles(bottleImages, arch, maximumHeight) {
     return {
       image: bottleImages[index],
       left: (arch.width - width) / 2 + offset * fullWidth,
-      top: arch.height * (1 - FLOOR_MARGIN) - height,
+      top:
+        arch.height * (1 - FLOOR_MARGIN) -
+        height -
+        (1 - scale) * height * PERSPECTIVE_LIFT,
       width,
       height,
       cornerRadius: 0,
@@ -51,19 +60,19 @@ function arrangeBottles(bottleImages, arch, maximumHeight) {
   });
 }
 
-/** Centers the emblem between the top of the arch and bottleTop. */
+/** Positions the emblem between the top of the arch and bottleTop. */
 function arrangeEmblem({image, shape}, arch, bottleTop) {
   const {aspectRatio, cornerRadius} = EMBLEM_SHAPES[shape];
   const height = Math.min(
-    bottleTop * 0.66,
-    (arch.width * 0.62) / aspectRatio,
+    bottleTop * EMBLEM_BOUNDS.height,
+    (arch.width * EMBLEM_BOUNDS.width) / aspectRatio,
     MAXIMUM_EMBLEM_HEIGHT,
   );
   const width = height * aspectRatio;
   return {
     image,
     left: (arch.width - width) / 2,
-    top: (bottleTop - height) * 0.66,
+    top: bottleTop * EMBLEM_BOUNDS.centerY - height / 2,
     width,
     height,
     cornerRadius: height * cornerRadius,
@@ -79,7 +88,8 @@ export function arrangeArtwork({emblem, bottleImages}, bounds) {
     width: Math.min(bounds.width, bounds.height * ARCH_ASPECT_RATIOS.maximum),
     height: Math.min(bounds.height, bounds.width / ARCH_ASPECT_RATIOS.minimum),
   };
-  const bottleHeight = arch.height * (emblem ? 0.6 : 0.88);
+  const bottleHeight =
+    arch.height * (emblem ? BOTTLE_HEIGHTS.belowEmblem : BOTTLE_HEIGHTS.alone);
   const bottles = arrangeBottles(bottleImages, arch, bottleHeight);
   const emblems = emblem ? [arrangeEmblem(emblem, arch, bottles[0].top)] : [];
   return {arch, frames: [...emblems, ...bottles.reverse()]};

@@ -2,8 +2,10 @@ import {containsArabic} from '../../domain/textDirection';
 import {getCardTextStyle, SECTION_SPACING} from '../../theme/cardTheme';
 
 const MINIMUM_BODY_SIZE = 10;
+// As fractions of a size's titleSize.
 const MINIMUM_TITLE_SCALE = 0.45;
-const PREFERRED_TITLE_LINE_COUNT = 2;
+const SINGLE_LINE_TITLE_SCALE = 0.68;
+const WRAPPED_TITLE_SCALE = 0.85;
 
 // Advance widths in em, rounded up from those of the bundled fonts. The first match applies.
 const CHARACTER_WIDTHS = [
@@ -67,19 +69,28 @@ function findLargestSize(minimumSize, maximumSize, isFitting) {
   return fontSize;
 }
 
+/** Keeps the name on one line if it stays large enough; otherwise on two, without breaking a word. */
 function fitTitleSize(titleRow, maximumSize) {
-  return findLargestSize(
-    maximumSize * MINIMUM_TITLE_SCALE,
-    maximumSize,
-    fontSize =>
-      titleRow.every(({wordWidths, columnWidth}) => {
-        const lineWidth = columnWidth / fontSize;
-        return (
-          Math.max(...wordWidths) <= lineWidth &&
-          countLines(wordWidths, lineWidth) <= PREFERRED_TITLE_LINE_COUNT
-        );
-      }),
-  );
+  const findSizeForLines = lineCount =>
+    findLargestSize(
+      Math.ceil(maximumSize * MINIMUM_TITLE_SCALE),
+      maximumSize,
+      fontSize =>
+        titleRow.every(({wordWidths, columnWidth}) => {
+          const lineWidth = columnWidth / fontSize;
+          return (
+            Math.max(...wordWidths) <= lineWidth &&
+            countLines(wordWidths, lineWidth) <= lineCount
+          );
+        }),
+    );
+  const singleLineSize = findSizeForLines(1);
+  return singleLineSize >= maximumSize * SINGLE_LINE_TITLE_SCALE
+    ? singleLineSize
+    : Math.min(
+        findSizeForLines(2),
+        Math.round(maximumSize * WRAPPED_TITLE_SCALE),
+      );
 }
 
 /**
