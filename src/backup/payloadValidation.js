@@ -10,14 +10,16 @@ const TABLE_SCHEMAS = Object.fromEntries(
   ]),
 );
 
-const PAYLOAD_SCHEMA = z.strictObject({
-  schemaVersion: z.literal(SCHEMA_VERSION),
-  createdAt: timestamp,
-  tables: z.strictObject({
-    ...TABLE_SCHEMAS,
-    profiles: TABLE_SCHEMAS.profiles.check(z.minLength(1)),
+const PAYLOAD_SCHEMA = z.compile(
+  z.strictObject({
+    schemaVersion: z.literal(SCHEMA_VERSION),
+    createdAt: timestamp,
+    tables: z.strictObject({
+      ...TABLE_SCHEMAS,
+      profiles: TABLE_SCHEMAS.profiles.check(z.minLength(1)),
+    }),
   }),
-});
+);
 
 /** Returns a description of the first rule that payload breaks, or undefined if it can be restored. */
 export function findPayloadViolation(payload) {

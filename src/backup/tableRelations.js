@@ -30,13 +30,17 @@ export const FOREIGN_KEYS = {
   customPerfumeId: 'customPerfumes',
 };
 
+function getKeyValue(row, columnNames) {
+  return columnNames.length === 1
+    ? row[columnNames[0]]
+    : JSON.stringify(columnNames.map(name => row[name]));
+}
+
 function findDuplicateKey(tables) {
   for (const [tableName, keys] of Object.entries(UNIQUE_KEYS)) {
     const rows = tables[tableName];
     for (const columnNames of keys) {
-      const keyValues = new Set(
-        rows.map(row => JSON.stringify(columnNames.map(name => row[name]))),
-      );
+      const keyValues = new Set(rows.map(row => getKeyValue(row, columnNames)));
       if (keyValues.size < rows.length) {
         return `${tableName} repeats a value of (${columnNames.join(', ')})`;
       }
@@ -101,8 +105,8 @@ export function findRelationViolation(tables) {
   return (
     findDuplicateKey(tables) ??
     findInvalidForeignKey(tables) ??
-    findForeignCustomPerfume(tables) ??
     findCatalogIdCollision(tables) ??
+    findForeignCustomPerfume(tables) ??
     findEntryWithoutPerfume(tables)
   );
 }

@@ -1,9 +1,10 @@
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
 /**
- * Resolves to 'shared' or 'cancelled'. On Android the status is the receiving
- * app's activity result, so it proves neither delivery nor cancellation, and
- * that app may still be reading the file.
+ * Resolves to 'shared', 'cancelled' or 'unknown'. Android reports the receiving
+ * app's activity result, which most apps leave as "canceled" even after a share,
+ * so there it is 'unknown'. That app may still be reading the file.
  */
 async function shareFile({uri, mimeType}) {
   const {success} = await Share.open({
@@ -11,7 +12,10 @@ async function shareFile({uri, mimeType}) {
     type: mimeType,
     failOnCancel: false,
   });
-  return success ? 'shared' : 'cancelled';
+  if (success) {
+    return 'shared';
+  }
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 export const shareSheet = {shareFile};

@@ -26,10 +26,6 @@ const ROW_ORDERS = {wearEntryPerfumes: 'wearEntryId, perfumeId'};
 // SQLite allows 32,766 variables in a statement, which is 65 columns at this row count.
 const ROWS_PER_INSERT = 500;
 
-const DELETE_COMMANDS = TABLE_NAMES.map(tableName => ({
-  sql: `DELETE FROM ${tableName}`,
-})).reverse();
-
 /** Resolves to an object that maps each table name to its column names. */
 export async function getColumnNames(database) {
   const columnNames = {};
@@ -85,27 +81,44 @@ function buildInsertCommands(tableName, columnNames, rows) {
   const commands = [];
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+    const params = [];
+    chunk.forEach(row => columnNames.forEach(name => params.push(row[name])));
     commands.push({
       sql: `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES ${chunk.map(() => rowPlaceholder).join(', ')}`,
-      params: chunk.flatMap(row => columnNames.map(name => row[name])),
+      params,
     });
   }
   return commands;
+}
+
+/** Empties the tables by dropping and recreating them, because with foreign keys on, DELETE visits every row and index entry. */
+async function buildTruncateCommands(database) {
+  const definitions = await database.execute(
+    'SELECT tbl_name AS tableName, sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY rowid',
+  );
+  return [
+    ...TABLE_NAMES.map(tableName => ({
+      sql: `DROP TABLE ${tableName}`,
+    })).reverse(),
+    ...definitions
+      .filter(({tableName}) => TABLE_NAMES.includes(tableName))
+      .map(({sql}) => ({sql})),
+  ];
 }
 
 /** Replaces every row in one transaction. tables has the shape that readAllTables returns. */
 export async function replaceAllTables(database, tables) {
   const columnNames = await getColumnNames(database);
   await database.executeBatch([
-    ...DELETE_COMMANDS,
+    ...(await buildTruncateCommands(database)),
     ...TABLE_NAMES.flatMap(tableName =>
       buildInsertCommands(tableName, columnNames[tableName], tables[tableName]),
     ),
   ]);
 }
 
-export function deleteAllRows(database) {
-  return database.executeBatch(DELETE_COMMANDS);
+export async function deleteAllRows(database) {
+  await database.executeBatch(await buildTruncateCommands(database));
 }
 
 /** Rebuilds the file, which drops the free pages and the stale copies of rows that secure_delete misses. */

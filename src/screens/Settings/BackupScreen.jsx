@@ -27,7 +27,7 @@ function BackupScreen({navigation}) {
       uri: file.uri,
       mimeType: BACKUP_MIME_TYPE,
     });
-    if (status === 'shared') {
+    if (status !== 'cancelled') {
       setIsShared(true);
       saveSetting('lastBackupAt', file.createdAt);
     }
@@ -44,7 +44,10 @@ function BackupScreen({navigation}) {
       footer={
         <>
           {isShared && (
-            <Button title={t('common.done')} onPress={navigation.goBack} />
+            <Button
+              title={t('common.done')}
+              onPress={() => navigation.isFocused() && navigation.goBack()}
+            />
           )}
           <Button
             variant={isShared ? 'secondary' : 'primary'}

@@ -1,0 +1,377 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createFiles} from '../../dev/standIns/files';
+import {SCHEMA_VERSION} from '../../src/database/migrations';
+import {deleteAllRows} from '../../src/queries/allTables';
+import {
+  deleteProfile,
+  listProfiles,
+  setMonthlyBudget,
+} from '../../src/queries/profiles';
+import {
+  dumpDatabase,
+  encryptText,
+  PASSWORD,
+  readFixture,
+  readFixturePayload,
+} from '../support/backup';
+import {
+  createTestDatabase,
+  OTHER_PROFILE_ID,
+  PROFILE_ID,
+  TIMESTAMP,
+} from '../support/database';
+import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+
+// Key derivation takes real time, during which findBy queries advance the fake clock.
+const CRYPTO_TIMEOUT = {timeout: 600000};
+const PICKER_QUESTION = 'Whose diary is it today?';
+
+const waitForText = text => screen.findByText(text, {}, CRYPTO_TIMEOUT);
+
+async function openSettings(options) {
+  const app = await renderApp(options);
+  await press('More', 'tab');
+  await press('Settings');
+  return app;
+}
+
+/** Returns services whose document picker picks fileBytes. */
+function createPickerServices(fileBytes = readFixture('backup.pdbk')) {
+  const files = createFiles();
+  const pickFile = async () => ({
+    status: 'picked',
+    uri: await files.writeCacheFile('picked-file', fileBytes),
+    fileName: 'backup.pdbk',
+  });
+  return {files, documentPicker: {pickFile}};
+}
+
+describe('profile', () => {
+  async function openProfileForm() {
+    const database = await createTestDatabase();
+    await setMonthlyBudget(database, PROFILE_ID, 10000);
+    await openSettings({database});
+    await press('Edit profile: A');
+    return async () => (await listProfiles(database))[0];
+  }
+
+  async function chooseDinar() {
+    await press(/^Currency/);
+    await press(/KWD/, 'radio');
+  }
+
+  test('keeps the monthly limit when the currency is unchanged', async () => {
+    const readProfile = await openProfileForm();
+
+    await enterText('Name', ' Noor ');
+    await press('Save');
+
+    expect(await readProfile()).toMatchObject({
+      name: 'Noor',
+      monthlyBudgetMinorUnits: 10000,
+    });
+  });
+
+  test('stores the new limit in the new currency', async () => {
+    const readProfile = await openProfileForm();
+
+    await chooseDinar();
+    await enterText('Monthly limit in the new currency', '٨٫٥');
+    await press('Save');
+
+    expect(await readProfile()).toMatchObject({
+      currency: 'KWD',
+      monthlyBudgetMinorUnits: 8500,
+    });
+  });
+
+  test('never carries the old limit into the new currency', async () => {
+    const readProfile = await openProfileForm();
+
+    await chooseDinar();
+    await press('Save');
+
+    expect(await readProfile()).toMatchObject({
+      currency: 'KWD',
+      monthlyBudgetMinorUnits: null,
+    });
+  });
+
+  test('shows the remaining profiles after a deletion', async () => {
+    await openSettings();
+
+    await press(/^Delete this profile/);
+    await press('Delete profile');
+
+    expect(await screen.findByRole('button', {name: 'B'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'A'})).toBeNull();
+  });
+
+  test('returns to profile creation after the last profile is deleted', async () => {
+    const database = await createTestDatabase();
+    await deleteProfile(database, OTHER_PROFILE_ID);
+    await openSettings({database});
+
+    await press(/^Delete this profile/);
+    await press('Delete profile');
+
+    expect(
+      await screen.findByRole('button', {name: 'Create profile'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('backup', () => {
+  async function fillBackupForm(services) {
+    const app = await openSettings({services});
+    await press(/^Create a backup/);
+    await enterText('Password', PASSWORD);
+    await enterText('Repeat the password', PASSWORD);
+    await press('Create backup');
+    return app;
+  }
+
+  test.each(['shared', 'unknown'])(
+    'records the date when the share status is %s',
+    async status => {
+      const {services} = await fillBackupForm({
+        shareSheet: {shareFile: async () => status},
+      });
+
+      await press('Back up');
+      await waitForText('Backup created');
+
+      expect(await services.settingsStorage.getItem('lastBackupAt')).toMatch(
+        TIMESTAMP.slice(0, 10),
+      );
+    },
+  );
+
+  test('records no date when the share sheet is cancelled', async () => {
+    const {services} = await fillBackupForm({
+      shareSheet: {shareFile: async () => 'cancelled'},
+    });
+
+    await press('Back up');
+    await waitForText('Now save the file');
+
+    expect(await services.settingsStorage.getItem('lastBackupAt')).toBeNull();
+  });
+
+  test('shares the same file again after the share sheet fails', async () => {
+    const shareFile = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('No activity'))
+      .mockResolvedValue('shared');
+    await fillBackupForm({shareSheet: {shareFile}});
+    await press('Back up');
+    await waitForText('Could not share the file');
+
+    await press('Save or send');
+
+    expect(shareFile.mock.calls[1]).toEqual(shareFile.mock.calls[0]);
+  });
+
+  test('shares once when the confirmation is tapped twice', async () => {
+    const {services} = await fillBackupForm();
+
+    const confirmButton = screen.getByRole('button', {name: 'Back up'});
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+    await waitForText('Backup created');
+
+    expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the form when the file cannot be written', async () => {
+    await fillBackupForm({
+      files: {
+        ...createFiles(),
+        writeCacheFile: () => Promise.reject(new Error('ENOSPC')),
+      },
+    });
+
+    await press('Back up');
+    await waitForText('Could not create the backup');
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
+  });
+});
+
+describe('restore', () => {
+  async function submitFile() {
+    await press(/^Restore from a backup/);
+    await press('Choose file');
+    await enterText('Password', PASSWORD);
+    await press('Open backup');
+  }
+
+  async function confirmRestore() {
+    await waitForText('What it holds');
+    await press('Restore this backup');
+    await press('Replace and restore');
+  }
+
+  test('replaces the data and shows the profile picker', async () => {
+    const {database} = await openSettings({services: createPickerServices()});
+
+    await submitFile();
+    await confirmRestore();
+
+    expect(await waitForText(PICKER_QUESTION)).toBeOnTheScreen();
+    expect(await dumpDatabase(database)).toEqual(readFixturePayload().tables);
+  });
+
+  test('clears a lastProfileId that the backup lacks', async () => {
+    const {services} = await openSettings({services: createPickerServices()});
+
+    await submitFile();
+    await confirmRestore();
+
+    expect(await services.settingsStorage.getItem('lastProfileId')).toBeNull();
+  });
+
+  test('changes nothing when the confirmation is cancelled', async () => {
+    const {database} = await openSettings({services: createPickerServices()});
+    await submitFile();
+    await waitForText('What it holds');
+
+    await press('Restore this backup');
+    await press('Cancel');
+
+    expect(await listProfiles(database)).toMatchObject([
+      {name: 'A'},
+      {name: 'B'},
+    ]);
+  });
+
+  test('reports a failed write and offers the restore again', async () => {
+    const {database} = await openSettings({services: createPickerServices()});
+    jest
+      .spyOn(database, 'executeBatch')
+      .mockRejectedValueOnce(new Error('disk full'));
+
+    await submitFile();
+    await confirmRestore();
+
+    expect(screen.getByText('Could not restore')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Restore this backup'}),
+    ).toBeEnabled();
+  });
+
+  test('asks for an update when the backup is newer', async () => {
+    const fileBytes = await encryptText(
+      JSON.stringify({schemaVersion: SCHEMA_VERSION + 1}),
+    );
+    await openSettings({services: createPickerServices(fileBytes)});
+
+    await submitFile();
+
+    expect(
+      await waitForText('Update the app to open this backup'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the profile picker on first launch, even after a name was typed', async () => {
+    const database = await createTestDatabase();
+    await deleteAllRows(database);
+    await renderApp({
+      database,
+      services: createPickerServices(),
+      profileName: null,
+    });
+    await enterText('Name', 'Sa');
+
+    await submitFile();
+    await waitForText('What it holds');
+    await press('Restore this backup');
+
+    expect(await screen.findByText(PICKER_QUESTION)).toBeOnTheScreen();
+  });
+});
+
+describe('delete all', () => {
+  async function openConfirmation() {
+    const app = await openSettings();
+    await press(/^Delete all data/);
+    await press('Continue to delete');
+    return app;
+  }
+
+  async function submitWord(word) {
+    await enterText('Type DELETE to confirm', word);
+    await press('Delete everything');
+    await advanceTime();
+  }
+
+  test('deletes nothing for another word', async () => {
+    const {database} = await openConfirmation();
+
+    await submitWord('remove');
+
+    expect(await listProfiles(database)).toHaveLength(2);
+  });
+
+  test('removes the stored settings', async () => {
+    const {services} = await openConfirmation();
+    await services.settingsStorage.setItem('language', 'en');
+    await services.settingsStorage.setItem('lastBackupAt', TIMESTAMP);
+
+    await submitWord('حذف');
+
+    const names = ['language', 'lastProfileId', 'lastBackupAt'];
+    expect(
+      await Promise.all(names.map(services.settingsStorage.getItem)),
+    ).toEqual([null, null, null]);
+  });
+
+  test('removes cached files', async () => {
+    const {services} = await openConfirmation();
+    const uri = await services.files.writeCacheFile(
+      'card.png',
+      new Uint8Array(1),
+    );
+
+    await submitWord('delete');
+
+    await expect(services.files.readFile(uri)).rejects.toThrow('ENOENT');
+  });
+
+  test('leaves no profile id in the database file', async () => {
+    const {database} = await openConfirmation();
+
+    await submitWord('DELETE');
+
+    expect(Buffer.from(database.exportBytes()).includes(PROFILE_ID)).toBe(
+      false,
+    );
+  });
+
+  test('reports a failed deletion and keeps the settings', async () => {
+    const {database, services} = await openConfirmation();
+    jest
+      .spyOn(database, 'executeBatch')
+      .mockRejectedValueOnce(new Error('disk full'));
+
+    await submitWord('DELETE');
+
+    expect(screen.getByText('Could not delete')).toBeOnTheScreen();
+    expect(await services.settingsStorage.getItem('lastProfileId')).toBe(
+      PROFILE_ID,
+    );
+  });
+
+  test('reports a cache that could not be cleared', async () => {
+    const {services} = await openConfirmation();
+    jest
+      .spyOn(services.files, 'clearCache')
+      .mockRejectedValueOnce(new Error('EACCES'));
+
+    await submitWord('DELETE');
+
+    expect(
+      screen.getByText(/some leftovers could not be cleared/),
+    ).toBeOnTheScreen();
+  });
+});
