@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import {mkdir, writeFile} from 'node:fs/promises';
+import sharp from 'sharp';
 import {
   createTestDatabase,
   PROFILE_ID,
@@ -110,6 +110,7 @@ test('each subject in each size', async ({app, page}) => {
 });
 
 test('the longest texts of the catalog fit each size', async ({app, page}) => {
+  test.slow();
   await app.startWithSamples('sensitive');
   await saveSubjects({app, page}, EXTREME_SUBJECTS);
 });

@@ -19,6 +19,7 @@ function BilingualCard({ref, content, size, onReady}) {
   const {profile} = useProfile();
   const fontSizes = useMemo(() => fitFontSizes(content, size), [content, size]);
   const colors = getCardColors(profile.color);
+  const Layout = CARD_LAYOUTS[size.id];
   const toPoints = pixels => pixels / pixelRatio;
 
   return (
@@ -51,7 +52,7 @@ function BilingualCard({ref, content, size, onReady}) {
             },
           ]}
         />
-        {CARD_LAYOUTS[size.id]}
+        <Layout hasSections={content.sections.length > 0} />
         <CardFooter />
       </DirectionView>
     </CardContext>

@@ -1,8 +1,9 @@
-// The bottle images are 600 x 750 pixels and the monograms 256; more would blur them.
+// The bottle images are 600 x 750 pixels and the monograms 256; much more would blur them.
 const BOTTLE_ASPECT_RATIO = 0.8;
 const MAXIMUM_BOTTLE_HEIGHT = 860;
 const MAXIMUM_EMBLEM_HEIGHT = 240;
 
+const MAXIMUM_ARCH_HEIGHT = 1160;
 const ARCH_ASPECT_RATIOS = {minimum: 0.62, maximum: 1.45};
 // As fractions of the arch's height.
 const FLOOR_MARGIN = 0.04;
@@ -86,7 +87,11 @@ function arrangeEmblem({image, shape}, arch, bottleTop) {
 export function arrangeArtwork({emblem, bottleImages}, bounds) {
   const arch = {
     width: Math.min(bounds.width, bounds.height * ARCH_ASPECT_RATIOS.maximum),
-    height: Math.min(bounds.height, bounds.width / ARCH_ASPECT_RATIOS.minimum),
+    height: Math.min(
+      bounds.height,
+      bounds.width / ARCH_ASPECT_RATIOS.minimum,
+      MAXIMUM_ARCH_HEIGHT,
+    ),
   };
   const bottleHeight =
     arch.height * (emblem ? BOTTLE_HEIGHTS.belowEmblem : BOTTLE_HEIGHTS.alone);

@@ -4,19 +4,23 @@ import CardSections from './CardSections';
 import DividedColumns from './DividedColumns';
 import FlankedArtwork from './FlankedArtwork';
 
-/** What each size shows above its footer, from top to bottom. */
+/** By size id, a component that holds what the card shows above its footer, from top to bottom. */
 export const CARD_LAYOUTS = {
-  square: (
+  square: ({hasSections}) => (
     <>
       <DividedColumns>
         <CardHeading />
       </DividedColumns>
-      <FlankedArtwork>
-        <CardSections />
-      </FlankedArtwork>
+      {hasSections ? (
+        <FlankedArtwork>
+          <CardSections />
+        </FlankedArtwork>
+      ) : (
+        <CardArtwork />
+      )}
     </>
   ),
-  portrait: (
+  portrait: () => (
     <>
       <CardHeading />
       <CardArtwork />
@@ -25,7 +29,7 @@ export const CARD_LAYOUTS = {
       </DividedColumns>
     </>
   ),
-  story: (
+  story: () => (
     <>
       <CardArtwork />
       <DividedColumns>
@@ -34,7 +38,7 @@ export const CARD_LAYOUTS = {
       </DividedColumns>
     </>
   ),
-  landscape: (
+  landscape: () => (
     <FlankedArtwork>
       <CardHeading />
       <CardSections />

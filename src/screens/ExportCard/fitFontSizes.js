@@ -2,10 +2,12 @@ import {containsArabic} from '../../domain/textDirection';
 import {getCardTextStyle, SECTION_SPACING} from '../../theme/cardTheme';
 
 const MINIMUM_BODY_SIZE = 10;
-// As fractions of a size's titleSize.
-const MINIMUM_TITLE_SCALE = 0.45;
-const SINGLE_LINE_TITLE_SCALE = 0.68;
-const WRAPPED_TITLE_SCALE = 0.85;
+// In order of preference; a scale is a fraction of a size's titleSize. A name that fits none takes the last minimum.
+const TITLE_RANGES = [
+  {lineCount: 1, minimumScale: 0.68, maximumScale: 1},
+  {lineCount: 2, minimumScale: 0.6, maximumScale: 0.85},
+  {lineCount: 3, minimumScale: 0.45, maximumScale: 0.62},
+];
 
 // Advance widths in em, rounded up from those of the bundled fonts. The first match applies.
 const CHARACTER_WIDTHS = [
@@ -42,7 +44,7 @@ function countLines(wordWidths, lineWidth) {
   return lineCount;
 }
 
-/** Describes one line of the card's table: the two translations of a text, side by side. */
+/** Describes the two translations of a text, which are set side by side. */
 function createRow(variant, translations, columnWidth) {
   return Object.values(translations).map(text => ({
     variant,
@@ -69,28 +71,29 @@ function findLargestSize(minimumSize, maximumSize, isFitting) {
   return fontSize;
 }
 
-/** Keeps the name on one line if it stays large enough; otherwise on two, without breaking a word. */
+/** Returns the largest size that sets the name on the fewest lines, without breaking a word. */
 function fitTitleSize(titleRow, maximumSize) {
-  const findSizeForLines = lineCount =>
-    findLargestSize(
-      Math.ceil(maximumSize * MINIMUM_TITLE_SCALE),
-      maximumSize,
-      fontSize =>
-        titleRow.every(({wordWidths, columnWidth}) => {
-          const lineWidth = columnWidth / fontSize;
-          return (
-            Math.max(...wordWidths) <= lineWidth &&
-            countLines(wordWidths, lineWidth) <= lineCount
-          );
-        }),
-    );
-  const singleLineSize = findSizeForLines(1);
-  return singleLineSize >= maximumSize * SINGLE_LINE_TITLE_SCALE
-    ? singleLineSize
-    : Math.min(
-        findSizeForLines(2),
-        Math.round(maximumSize * WRAPPED_TITLE_SCALE),
+  const isFitting = (fontSize, lineCount) =>
+    titleRow.every(({wordWidths, columnWidth}) => {
+      const lineWidth = columnWidth / fontSize;
+      return (
+        Math.max(...wordWidths) <= lineWidth &&
+        countLines(wordWidths, lineWidth) <= lineCount
       );
+    });
+
+  let titleSize;
+  for (const {lineCount, minimumScale, maximumScale} of TITLE_RANGES) {
+    titleSize = findLargestSize(
+      Math.round(maximumSize * minimumScale),
+      Math.round(maximumSize * maximumScale),
+      fontSize => isFitting(fontSize, lineCount),
+    );
+    if (isFitting(titleSize, lineCount)) {
+      break;
+    }
+  }
+  return titleSize;
 }
 
 /**
