@@ -48,7 +48,7 @@ const NUTRITION_NOTES = [
   },
   {
     daysAgo: 0,
-    en: 'Foul with tomato and olive oil for breakfast.',
+    en: 'Ful medames with tomato and olive oil for breakfast.',
     ar: 'فول بالطماطم وزيت الزيتون على الفطور.',
   },
   {

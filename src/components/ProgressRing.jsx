@@ -6,8 +6,15 @@ import {ANIMATION_DURATION} from '../theme/metrics';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** A ring that fills clockwise from the top, around its children. percent is 0 to 100. */
-function ProgressRing({percent, label, size, strokeWidth, children}) {
+/** A ring that fills clockwise from the top, around its children. percent is 0 to 100, and trackColor is a theme color name. */
+function ProgressRing({
+  percent,
+  label,
+  size,
+  strokeWidth,
+  trackColor = 'border',
+  children,
+}) {
   const {colors} = useTheme();
   const center = size / 2;
   const radius = center - strokeWidth / 2;
@@ -38,7 +45,7 @@ function ProgressRing({percent, label, size, strokeWidth, children}) {
         aria-valuenow={Math.round(percent)}
         style={[StyleSheet.absoluteFill, styles.ring]}>
         <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors.border} />
+          <Circle {...circleProps} stroke={colors[trackColor]} />
           <AnimatedCircle
             {...circleProps}
             stroke={percent > 0 ? colors.accent : colors.transparent}

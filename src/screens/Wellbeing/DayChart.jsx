@@ -2,6 +2,8 @@ import BarChart from '../../components/BarChart';
 import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 
+const EMPTY_CHART_HEIGHT = 24;
+
 /** One bar per day, with today highlighted. A day is {date, value, valueText, spokenValue}. */
 function DayChart({days, height}) {
   const {t, formatDate, joinList} = useLanguage();
@@ -12,7 +14,7 @@ function DayChart({days, height}) {
 
   return (
     <BarChart
-      height={height}
+      height={days.some(day => day.value > 0) ? height : EMPTY_CHART_HEIGHT}
       label={`${t('wellbeing.lastSevenDays')}: ${joinList(spokenDays)}`}
       bars={days.map(({date, value, valueText}) => ({
         key: date,

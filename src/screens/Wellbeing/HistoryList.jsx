@@ -29,7 +29,7 @@ function HistoryList({queryFunction, renderRecord, header, emptyState}) {
       data={query.hasError ? [] : records}
       renderItem={({item}) => renderRecord(item)}
       onEndReached={loadNextPage}
-      ListHeaderComponent={header}
+      ListHeaderComponent={query.hasError ? null : header}
       ListEmptyComponent={
         <QueryView query={query}>{() => emptyState}</QueryView>
       }

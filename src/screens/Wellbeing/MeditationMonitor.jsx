@@ -6,6 +6,9 @@ import {getMeditationTimer} from '../../queries/meditationTimers';
 import {useEndMeditation} from './Meditation/useEndMeditation';
 import {useRemainingSeconds} from './Meditation/useRemainingSeconds';
 
+/** Android rejects keep-awake calls while it has no activity; the timer does not depend on them. */
+function ignoreKeepAwakeError() {}
+
 /** Keeps the screen on while the profile's timer runs and ends it on time, whichever screen is open. */
 function MeditationMonitor() {
   const {haptics, keepAwake} = useServices();
@@ -24,9 +27,9 @@ function MeditationMonitor() {
     if (!isCountingDown) {
       return undefined;
     }
-    keepAwake.activate();
+    keepAwake.activate().catch(ignoreKeepAwakeError);
     return () => {
-      keepAwake.deactivate();
+      keepAwake.deactivate().catch(ignoreKeepAwakeError);
     };
   }, [isCountingDown, keepAwake]);
 

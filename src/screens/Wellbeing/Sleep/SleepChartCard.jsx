@@ -1,5 +1,7 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
 import QueryView from '../../../components/QueryView';
 import Row from '../../../components/Row';
 import {useLanguage} from '../../../context/LanguageContext';
@@ -10,8 +12,6 @@ import {useTimeFormats} from '../../../hooks/useTimeFormats';
 import {listSleepLogs} from '../../../queries/sleepLogs';
 import DayChart from '../DayChart';
 import {useRecentDates} from '../useRecentDates';
-
-const EMPTY_CHART_HEIGHT = 24;
 
 /** The sleep of the last seven days, with its average. */
 function SleepChartCard({title, chartHeight, onPress}) {
@@ -30,24 +30,30 @@ function SleepChartCard({title, chartHeight, onPress}) {
 
   function renderCard(logs) {
     const {days, averageMinutes} = summarizeSleep(logs, dates);
-    const isEmpty = averageMinutes === null;
 
     return (
       <Card onPress={onPress}>
         <Row justify="space-between" isWrapped>
           <AppText variant="subtitle">{title}</AppText>
-          <AppText variant="detail" color="textSecondary">
-            {isEmpty
-              ? t('wellbeing.sleep.noRecentLogs')
-              : t('wellbeing.sleep.average', {
-                  duration: formatDuration(averageMinutes),
-                })}
-          </AppText>
+          <Row gap="xs">
+            <AppText variant="detail" color="textSecondary">
+              {averageMinutes === null
+                ? t('wellbeing.sleep.noRecentLogs')
+                : t('wellbeing.sleep.average', {
+                    duration: formatDuration(averageMinutes),
+                  })}
+            </AppText>
+            {onPress && (
+              <Icon
+                glyph={ChevronRight}
+                size={18}
+                color="textSecondary"
+                isDirectional
+              />
+            )}
+          </Row>
         </Row>
-        <DayChart
-          days={days.map(createChartDay)}
-          height={isEmpty ? EMPTY_CHART_HEIGHT : chartHeight}
-        />
+        <DayChart days={days.map(createChartDay)} height={chartHeight} />
       </Card>
     );
   }

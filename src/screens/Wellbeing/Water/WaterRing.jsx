@@ -6,7 +6,7 @@ import {useProfile} from '../../../context/ProfileContext';
 import {getWaterProgress} from '../../../domain/water';
 
 /** Shows totalMl against the profile's goal; children go under the droplet. */
-function WaterRing({totalMl, size, strokeWidth, children}) {
+function WaterRing({totalMl, children, ...ringProps}) {
   const {t} = useLanguage();
   const {profile} = useProfile();
   const goalMl = profile.waterGoalMl;
@@ -15,8 +15,7 @@ function WaterRing({totalMl, size, strokeWidth, children}) {
     <ProgressRing
       percent={getWaterProgress(totalMl, goalMl).percent}
       label={t('wellbeing.water.progress', {totalMl, goalMl})}
-      size={size}
-      strokeWidth={strokeWidth}>
+      {...ringProps}>
       <Icon glyph={Droplet} size={18} color="accent" />
       {children}
     </ProgressRing>

@@ -27,22 +27,24 @@ function WaterScreen() {
   return (
     <Screen>
       <Header title={t('wellbeing.water.title')} />
-      <ScrollContent gap="md">
-        <Column isInset>
-          <WaterSummary title={t('dates.today')} />
-        </Column>
-        <WaterGoalRow />
-        <Section title={t('wellbeing.lastSevenDays')}>
-          <Column isInset>
-            <QueryView query={totalsQuery} skeletonHeight={118}>
-              {totals => <DayChart days={totals.map(createChartDay)} />}
-            </QueryView>
-          </Column>
-        </Section>
-        <Section title={t('wellbeing.water.todayLogs')}>
-          <WaterLogList />
-        </Section>
-      </ScrollContent>
+      <QueryView query={totalsQuery}>
+        {totals => (
+          <ScrollContent gap="md">
+            <Column isInset>
+              <WaterSummary title={t('dates.today')} />
+            </Column>
+            <WaterGoalRow />
+            <Section title={t('wellbeing.lastSevenDays')}>
+              <Column isInset>
+                <DayChart days={totals.map(createChartDay)} />
+              </Column>
+            </Section>
+            <Section title={t('wellbeing.water.todayLogs')}>
+              <WaterLogList />
+            </Section>
+          </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -36,7 +36,11 @@ function WaterSummary({title, onPress}) {
     <QueryView query={totalQuery} skeletonHeight={158}>
       {totalMl => (
         <Card fill="accentSurface" style={styles.card}>
-          <WaterRing totalMl={totalMl} size={124} strokeWidth={10}>
+          <WaterRing
+            totalMl={totalMl}
+            size={124}
+            strokeWidth={10}
+            trackColor="background">
             <AppText variant="figure" maxFontSizeMultiplier={1.2}>
               {formatNumber(totalMl)}
             </AppText>
