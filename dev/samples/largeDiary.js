@@ -154,7 +154,7 @@ function generateWellbeing({random, catalog, dates}) {
       wakeAt: getTimestamp(date, '04:00'),
     })),
     programProgress: [1, 2, 3].map(day => ({
-      programId: catalog.programs[0]?.id ?? 'retired-program',
+      programId: catalog.programs[0].id,
       day,
       doneAt: getTimestamp(dates[day]),
     })),

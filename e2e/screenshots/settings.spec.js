@@ -56,7 +56,19 @@ test('backup', async ({app, page, capture}) => {
     app.getText(t('settings.backup.stages.encrypting')),
   ).toBeVisible();
   await capture('settings-backup-progress');
-  await page.evaluate(() => window.resumeEncryption());
+
+  // The preview's share sheet is a download, which fails once without an object URL.
+  await page.evaluate(() => {
+    const {createObjectURL} = URL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = createObjectURL;
+      throw new Error('Simulated share failure');
+    };
+    window.resumeEncryption();
+  });
+  await expect(app.getText(t('settings.failures.share.title'))).toBeVisible();
+  await capture('settings-backup-unshared');
+  await app.getButton(t('settings.backup.outcomes.unshared.action')).click();
   await expect(app.getButton(t('common.done'))).toBeVisible();
   await capture('settings-backup-done');
 });
