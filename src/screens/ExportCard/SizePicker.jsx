@@ -10,7 +10,7 @@ import {SCREEN_MARGIN, spacing} from '../../theme/metrics';
 const OUTLINE_AREA = 480;
 const OUTLINE_BOX_HEIGHT = 32;
 // Four names share one row, which a larger scale would overflow.
-const MAXIMUM_FONT_SCALE = 1.15;
+const MAXIMUM_FONT_SCALE = 1.08;
 
 /** Returns a rectangle of OUTLINE_AREA in the card's proportions. */
 function getOutlineSize({width, height}) {
