@@ -38,10 +38,8 @@ test('records a meditation that ends while the app is closed', async ({
   await app.openFromMore('Wellbeing');
   await app.getRow(t('wellbeing.meditation.title')).click();
   const slider = page.getByRole('slider');
-  // The slider has no width until its first layout; hover waits for a stable box.
-  await slider.hover();
-  const distance = (await slider.boundingBox()).width - 2;
-  await app.swipe(slider, app.isRtl ? -distance : distance);
+  const {width, height} = await slider.boundingBox();
+  await slider.click({position: {x: app.isRtl ? 4 : width - 4, y: height / 2}});
   await expect(app.getText('60:00')).toBeVisible();
   await app.getButton(t('wellbeing.meditation.start')).click();
   await expect(app.getButton(t('wellbeing.meditation.pause'))).toBeVisible();
