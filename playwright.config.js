@@ -34,7 +34,10 @@ export default defineConfig({
     timezoneId: 'Asia/Riyadh',
     actionTimeout: 20000,
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: {executablePath: getChromiumPath(), args: ['--disable-gpu']},
+    launchOptions: {
+      executablePath: getChromiumPath(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   webServer: previewUrl
     ? undefined

@@ -26,6 +26,15 @@ test('opens Home after the first profile is created', async () => {
   ).toBeOnTheScreen();
 });
 
+test('finds a currency despite a typo', async () => {
+  await renderApp({database: await openEmptyDatabase(), profileName: null});
+  await press(/^Currency:/);
+
+  await enterText('Search currencies', 'kuwati');
+
+  expect(screen.getByRole('radio', {name: 'Kuwaiti dinar'})).toBeOnTheScreen();
+});
+
 test('remembers the chosen language', async () => {
   const {services} = await renderApp({profileName: null});
 

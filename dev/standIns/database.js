@@ -23,9 +23,14 @@ export function createDatabase(
     const statement = connection.prepare(sql);
     try {
       statement.bind(params);
+      const columnNames = statement.getColumnNames();
       const rows = [];
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        const row = {};
+        statement.get().forEach((value, index) => {
+          row[columnNames[index]] = value;
+        });
+        rows.push(row);
       }
       return rows;
     } finally {

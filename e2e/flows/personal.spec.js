@@ -18,7 +18,7 @@ test('a custom attar, its entry and a trigger survive backup and restore, in the
   await app.search(attarName);
   await app.getButton(t('search.addCustomPerfume')).click();
   await app.getRadio(t('perfume.forms.oil')).click();
-  await app.getRow(`${t('perfume.tiers.heart')}:`).click();
+  await app.getRow(`${t('customPerfume.tiers.heart')}:`).click();
   await page.getByRole('searchbox').fill(noteName);
   await page.getByRole('checkbox', {name: noteName, exact: true}).click();
   await app.getButton(t('common.done')).click();

@@ -63,6 +63,9 @@ export async function captureScreen(page, language, name) {
   for (const variantName of variantNames) {
     const variant = VARIANTS[variantName];
     await applyVariant(page, variant);
+    await page.evaluate(() =>
+      Promise.allSettled([...document.images].map(image => image.decode())),
+    );
     await page.screenshot({
       path: `screenshots/${language}/${variantName}/${name}.png`,
     });

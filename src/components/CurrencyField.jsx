@@ -1,3 +1,4 @@
+import Fuse from 'fuse.js';
 import {useState} from 'react';
 import {normalizeText} from '../catalog/normalizeText';
 import {useLanguage} from '../context/LanguageContext';
@@ -8,21 +9,34 @@ import PickerField from './PickerField';
 import SearchableList from './SearchableList';
 import Sheet from './Sheet';
 
+const MAXIMUM_QUERY_LENGTH = 32;
+// Equal matches keep the list's order, which has the Gulf currencies first.
+const FUSE_OPTIONS = {
+  keys: ['names'],
+  threshold: 0.25,
+  ignoreLocation: true,
+  ignoreFieldNorm: true,
+};
+
 function CurrencyField({label, hint, value, onChange}) {
   const {t} = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const getName = (code, options) => t(`currencies.${code}`, options);
 
   function findCurrencies(text) {
-    const words = normalizeText(text).split(' ');
-    return CURRENCIES.filter(code => {
-      const names = normalizeText(
-        [code, getName(code, {lng: 'en'}), getName(code, {lng: 'ar'})].join(
-          ' ',
-        ),
-      );
-      return words.every(word => names.includes(word));
-    }).map(code => ({id: code}));
+    const currencies = CURRENCIES.map(code => ({
+      id: code,
+      names: [code, getName(code, {lng: 'en'}), getName(code, {lng: 'ar'})].map(
+        normalizeText,
+      ),
+    }));
+    if (text === '') {
+      return currencies;
+    }
+    const matches = new Fuse(currencies, FUSE_OPTIONS).search(
+      normalizeText(text.slice(0, MAXIMUM_QUERY_LENGTH)),
+    );
+    return matches.map(match => match.item);
   }
 
   function selectCurrency(code) {

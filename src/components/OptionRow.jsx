@@ -1,12 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
 const INDICATORS = {
-  radio: {selected: CircleDot, unselected: Circle},
+  radio: {selected: CircleCheck, unselected: Circle},
   checkbox: {selected: SquareCheck, unselected: Square},
 };
 

@@ -22,11 +22,11 @@ function PerfumeImage({perfume, width = 64, height = 76, children}) {
 const styles = StyleSheet.create({
   backdrop: {
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     borderRadius: radii.control,
     overflow: 'hidden',
   },
-  bottle: {width: '94%', height: '94%'},
+  bottle: {width: '90%', height: '88%', marginBottom: '3%'},
 });
 
 export default PerfumeImage;

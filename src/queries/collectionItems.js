@@ -19,6 +19,15 @@ export function listCollectionItems(database, profileId) {
   );
 }
 
+/** Returns the owned perfumes, then the samples, each newest first. */
+export async function listCollectedPerfumeIds(database, profileId) {
+  const rows = await database.execute(
+    "SELECT perfumeId FROM collectionItems WHERE profileId = ? AND kind <> 'wishlist' ORDER BY kind, addedAt DESC",
+    [profileId],
+  );
+  return rows.map(row => row.perfumeId);
+}
+
 export function listPerfumeItems(database, profileId, perfumeId) {
   return database.execute(
     'SELECT * FROM collectionItems WHERE profileId = ? AND perfumeId = ?',

@@ -83,6 +83,7 @@ function CustomPerfumeFormScreen({navigation, route}) {
       <BrandField {...form.getFieldProps('brand')} />
       <TextField
         label={t('perfume.year')}
+        placeholder="2015"
         inputMode="numeric"
         {...form.getFieldProps('yearText')}
       />

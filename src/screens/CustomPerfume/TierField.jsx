@@ -9,7 +9,7 @@ function TierField({tier, value: noteIds, onChange}) {
   const {t, localize, joinList} = useLanguage();
   const {notesById} = useCatalog();
   const [isOpen, setIsOpen] = useState(false);
-  const label = t(`perfume.tiers.${tier}`);
+  const label = t(`customPerfume.tiers.${tier}`);
   const noteNames = noteIds
     .filter(noteId => notesById.has(noteId))
     .map(noteId => localize(notesById.get(noteId)));

@@ -44,7 +44,7 @@ function MoodsByPerfume({rows}) {
                   />
                 ))}
               </View>
-              <Row isWrapped gap="md" style={styles.legend}>
+              <Row isWrapped>
                 {moods.map(mood => (
                   <Row key={mood} gap="xs">
                     <Icon
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     overflow: 'hidden',
   },
-  legend: {rowGap: 0},
 });
 
 export default MoodsByPerfume;

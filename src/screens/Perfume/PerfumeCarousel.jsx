@@ -12,6 +12,9 @@ import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
 import {radii, spacing} from '../../theme/metrics';
 import CarouselSlide, {SLIDE_HEIGHT} from './CarouselSlide';
 
+// Seconds of the release velocity that count toward the next slide, so that a flick or a slow drag both turn it.
+const SNAP_MOMENTUM = 0.2;
+
 // Leaves vertical drags to the page.
 const configurePanGesture = gesture => gesture.activeOffsetX([-10, 10]);
 
@@ -45,6 +48,8 @@ function PerfumeCarousel({perfume}) {
             data={orderedSlides}
             defaultIndex={orderedSlides.indexOf(activeSlide)}
             style={{width, height: SLIDE_HEIGHT}}
+            snapMode="nearest"
+            snapMomentum={SNAP_MOMENTUM}
             onConfigurePanGesture={configurePanGesture}
             onSnapToItem={index => setChosenSlide(orderedSlides[index])}
             renderItem={({item}) => (
