@@ -1,10 +1,11 @@
 import {spawnSync} from 'node:child_process';
 
-// Usage: runPreview.js EXPO_ARGUMENTS. Runs the Expo CLI without network access.
+// Usage: runPreview.js EXPO_ARGUMENTS. Runs the Expo CLI on dev/, without network access.
 const {status} = spawnSync(
   process.execPath,
   [require.resolve('expo/bin/cli'), ...process.argv.slice(2)],
   {
+    cwd: 'dev',
     stdio: 'inherit',
     env: {
       ...process.env,
