@@ -5,7 +5,7 @@ function compilePerfume(fields) {
 }
 
 test('names an image after its record', () => {
-  expect(compilePerfume().image).toBe('perfumes/dior-dune');
+  expect(compilePerfume().image).toBe('perfumes/dior/dior-dune');
 });
 
 test('gives a perfume without awards an empty list', () => {

@@ -53,13 +53,13 @@ export async function renderChangedImages({
   jobs,
   renderImage,
 }) {
-  await mkdir(outputDirectory, {recursive: true});
   const manifest = await readManifest(outputDirectory);
   const renderedIds = [];
   for (const {id, descriptor} of jobs) {
     const imagePath = path.join(outputDirectory, `${id}.webp`);
     const hash = hashDescriptor(descriptor);
     if (manifest[id] !== hash || !existsSync(imagePath)) {
+      await mkdir(path.dirname(imagePath), {recursive: true});
       await writeFile(imagePath, await renderImage(descriptor));
       manifest[id] = hash;
       await writeManifest(outputDirectory, manifest);

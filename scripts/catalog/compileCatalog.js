@@ -37,7 +37,7 @@ function compilePerfumes(perfumes, notes) {
   return perfumes
     .map(({bottle, ...perfume}) =>
       createPerfume({
-        ...compileNamedRecord(perfume, 'perfumes'),
+        ...compileNamedRecord(perfume, `perfumes/${perfume.brandId}`),
         color: getBottleColor(bottle),
         isRecent: recentYears.includes(perfume.year),
         headacheRisk: getHeadacheRisk({notesById}, perfume),

@@ -4,7 +4,6 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/images');
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'data');
-const IMAGE_KINDS = ['perfumes', 'brands', 'perfumers', 'notes', 'bottles'];
 
 /** Returns the sorted base names of the files with `extension` in `directory`. */
 function listBaseNames(directory, extension) {
@@ -65,9 +64,9 @@ export function readSources() {
 
 /** Returns the key of each image file: `perfumes/<id>`, `brands/<id>` and so on. */
 export function listImageKeys() {
-  return IMAGE_KINDS.flatMap(kind =>
-    listBaseNames(path.join(IMAGE_DIRECTORY, kind), '.webp').map(
-      id => `${kind}/${id}`,
-    ),
-  );
+  return fs
+    .readdirSync(IMAGE_DIRECTORY, {recursive: true})
+    .filter(filePath => filePath.endsWith('.webp'))
+    .map(filePath => filePath.replaceAll(path.sep, '/').replace(/\.webp$/, ''))
+    .sort();
 }

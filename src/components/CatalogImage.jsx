@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import IMAGES from '../generated/images';
+import IMAGE_LOADERS from '../generated/images';
 import BottleGlyph from './BottleGlyph';
 import Icon from './Icon';
 
@@ -10,7 +10,7 @@ import Icon from './Icon';
  */
 function CatalogImage({imageKey, resizeMode = 'contain', onLoadEnd, style}) {
   const [failedKey, setFailedKey] = useState(null);
-  const source = IMAGES[imageKey];
+  const source = IMAGE_LOADERS[imageKey]?.();
 
   if (!source || failedKey === imageKey) {
     return (

@@ -35,11 +35,16 @@ export function createPerfumeJobs({bottleLines, perfumes}, houseName) {
   return {jobs, errors};
 }
 
+/** Each house has its own directory, because Metro lists an asset's directory once for every asset in it. */
 export function readPerfumeJobs(brandId) {
-  return createPerfumeJobs(
+  const {jobs, errors} = createPerfumeJobs(
     readData(`perfumes/${brandId}.json`),
     readData(`brands/${brandId}.json`).nameEn,
   );
+  return {
+    jobs: jobs.map(job => ({...job, id: `${brandId}/${job.id}`})),
+    errors,
+  };
 }
 
 export function readUnlabeledBottleJobs() {
