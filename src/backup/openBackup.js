@@ -5,6 +5,7 @@ import {
   decryptBackup,
   MAXIMUM_BACKUP_BYTE_COUNT,
 } from './encryption';
+import {findPayloadViolation} from './payloadValidation';
 
 /** Resolves to {fileName, fileBytes}, or null on cancellation. The picker's copy never stays in the cache. */
 export async function pickBackupFile({documentPicker, files}) {
@@ -50,8 +51,6 @@ export async function openBackup({crypto, utf8}, fileBytes, password) {
     );
   }
 
-  // Required here so that zod is evaluated by a restore and not at every launch.
-  const {findPayloadViolation} = require('./payloadValidation');
   const violation = findPayloadViolation(payload);
   if (violation) {
     throw new BackupError('cannotOpen', violation);

@@ -1,32 +1,66 @@
-import * as z from 'zod/mini';
 import {SCHEMA_VERSION} from '../database/migrations';
-import {ROW_SCHEMAS, timestamp} from './rowSchemas';
+import {isTimestamp, ROW_SCHEMAS} from './rowSchemas';
 import {findRelationViolation} from './tableRelations';
 
-const TABLE_SCHEMAS = Object.fromEntries(
-  Object.entries(ROW_SCHEMAS).map(([tableName, rowSchema]) => [
-    tableName,
-    z.array(rowSchema),
-  ]),
-);
+// The rules are plain functions, because a schema library would add 0.7 MB to the release bytecode.
 
-const PAYLOAD_SCHEMA = z.compile(
-  z.strictObject({
-    schemaVersion: z.literal(SCHEMA_VERSION),
-    createdAt: timestamp,
-    tables: z.strictObject({
-      ...TABLE_SCHEMAS,
-      profiles: TABLE_SCHEMAS.profiles.check(z.minLength(1)),
-    }),
-  }),
-);
+const isObject = value =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const PAYLOAD_SHAPE = {
+  schemaVersion: value => value === SCHEMA_VERSION,
+  createdAt: isTimestamp,
+  tables: isObject,
+};
+const TABLES_SHAPE = {
+  ...Object.fromEntries(
+    Object.keys(ROW_SCHEMAS).map(tableName => [tableName, Array.isArray]),
+  ),
+  profiles: rows => Array.isArray(rows) && rows.length > 0,
+};
+
+/** Returns a path suffix and a problem, or undefined if value has exactly the keys of shape and each passes its rule. */
+function findShapeViolation(value, shape) {
+  if (!isObject(value)) {
+    return ': not an object';
+  }
+  const keys = Object.keys(shape);
+  const invalidKey = keys.find(key => !shape[key](value[key]));
+  if (invalidKey) {
+    return `.${invalidKey}: invalid`;
+  }
+  return Object.keys(value).length === keys.length
+    ? undefined
+    : ': unknown key';
+}
+
+function findRowViolation(tables) {
+  for (const [tableName, {shape, isConsistent}] of Object.entries(
+    ROW_SCHEMAS,
+  )) {
+    for (const [index, row] of tables[tableName].entries()) {
+      const violation =
+        findShapeViolation(row, shape) ??
+        (isConsistent?.(row) === false && ': inconsistent columns');
+      if (violation) {
+        return `payload.tables.${tableName}.${index}${violation}`;
+      }
+    }
+  }
+  return undefined;
+}
 
 /** Returns a description of the first rule that payload breaks, or undefined if it can be restored. */
 export function findPayloadViolation(payload) {
-  const {error} = PAYLOAD_SCHEMA.safeParse(payload);
-  if (error) {
-    const [{path, code}] = error.issues;
-    return `${['payload', ...path].join('.')}: ${code}`;
+  const payloadViolation = findShapeViolation(payload, PAYLOAD_SHAPE);
+  if (payloadViolation) {
+    return `payload${payloadViolation}`;
   }
-  return findRelationViolation(payload.tables);
+  const tablesViolation = findShapeViolation(payload.tables, TABLES_SHAPE);
+  if (tablesViolation) {
+    return `payload.tables${tablesViolation}`;
+  }
+  return (
+    findRowViolation(payload.tables) ?? findRelationViolation(payload.tables)
+  );
 }

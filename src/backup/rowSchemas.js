@@ -1,4 +1,3 @@
-import * as z from 'zod/mini';
 import {PURCHASE_CATEGORIES} from '../domain/budget';
 import {
   COLLECTION_KINDS,
@@ -27,27 +26,48 @@ const MAXIMUM_MINOR_UNITS = MAXIMUM_AMOUNT * 1000;
 const MAXIMUM_SLEEP_MILLISECONDS = MAXIMUM_SLEEP_HOURS * 60 * 60 * 1000;
 // A joined emoji, such as a family, has up to 10 code points.
 const MAXIMUM_EMOJI_LENGTH = 10;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
-const createIntegerSchema = (minimum, maximum = Number.MAX_SAFE_INTEGER) =>
-  z.int().check(z.gte(minimum), z.lte(maximum));
+// A rule is a function that returns whether a JSON value is valid.
+const isString = value => typeof value === 'string';
+const allowNull = rule => value => value === null || rule(value);
+const allowOneOf = values => value => values.includes(value);
+const allowIntegers =
+  (minimum, maximum = Number.MAX_SAFE_INTEGER) =>
+  value =>
+    Number.isInteger(value) && value >= minimum && value <= maximum;
+const allowPositive = maximum => value =>
+  typeof value === 'number' && value > 0 && value <= maximum;
+const allowShortText = maximumLength => value =>
+  isText(value) && countCharacters(value) <= maximumLength;
 
-const text = z.string().check(z.minLength(1));
-const createShortTextSchema = maximumLength =>
-  text.check(z.refine(value => countCharacters(value) <= maximumLength));
+const isText = value => isString(value) && value !== '';
+const isColor = value => isString(value) && /^#[0-9a-f]{6}$/i.test(value);
+const isRating = value =>
+  allowPositive(MAXIMUM_RATING)(value) && value % RATING_STEP === 0;
+// Date rolls 30 February over to March, which changes the day of the month.
+const isDate = value =>
+  isString(value) &&
+  DATE_PATTERN.test(value) &&
+  new Date(value).getUTCDate() === Number(value.slice(-2));
+export const isTimestamp = value =>
+  isString(value) &&
+  isDate(value.slice(0, 10)) &&
+  TIME_PATTERN.test(value.slice(10));
+const isOptionalId = allowNull(isText);
+const isOptionalText = allowNull(isString);
+const isFlag = allowOneOf([0, 1]);
+const isPosition = allowIntegers(0);
+const isCurrency = allowOneOf(CURRENCIES);
+const isMinorUnits = allowIntegers(1, MAXIMUM_MINOR_UNITS);
+const isWaterMl = allowIntegers(1, MAXIMUM_DAILY_WATER_ML);
+const isMinutes = allowIntegers(1, MEDITATION_MINUTES_RANGE.maximum);
 
-export const timestamp = z.iso.datetime({precision: 3});
-const date = z.iso.date();
-const id = text;
-const optionalId = z.nullable(id);
-const optionalText = z.nullable(z.string());
-const flag = z.literal([0, 1]);
-const position = createIntegerSchema(0);
-const currency = z.enum(CURRENCIES);
-const minorUnits = createIntegerSchema(1, MAXIMUM_MINOR_UNITS);
-const waterMl = createIntegerSchema(1, MAXIMUM_DAILY_WATER_ML);
-const minutes = createIntegerSchema(1, MEDITATION_MINUTES_RANGE.maximum);
-
-const createRowSchema = columns => z.strictObject({profileId: id, ...columns});
+/** shape maps each column to its rule, and isConsistent relates the columns of one row. */
+function createRowSchema(columns, isConsistent) {
+  return {shape: {profileId: isText, ...columns}, isConsistent};
+}
 
 function hasValidSleepDuration({bedAt, wakeAt}) {
   const milliseconds = Date.parse(wakeAt) - Date.parse(bedAt);
@@ -55,114 +75,127 @@ function hasValidSleepDuration({bedAt, wakeAt}) {
 }
 
 export const ROW_SCHEMAS = {
-  profiles: z.strictObject({
-    id,
-    name: createShortTextSchema(MAXIMUM_PROFILE_NAME_LENGTH),
-    emoji: createShortTextSchema(MAXIMUM_EMOJI_LENGTH),
-    color: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
-    currency,
-    monthlyBudgetMinorUnits: z.nullable(minorUnits),
-    waterGoalMl: waterMl,
-    isMedalTimelineVisible: flag,
-    createdAt: timestamp,
-  }),
+  profiles: {
+    shape: {
+      id: isText,
+      name: allowShortText(MAXIMUM_PROFILE_NAME_LENGTH),
+      emoji: allowShortText(MAXIMUM_EMOJI_LENGTH),
+      color: isColor,
+      currency: isCurrency,
+      monthlyBudgetMinorUnits: allowNull(isMinorUnits),
+      waterGoalMl: isWaterMl,
+      isMedalTimelineVisible: isFlag,
+      createdAt: isTimestamp,
+    },
+  },
   purchases: createRowSchema({
-    id,
-    title: text,
-    amountMinorUnits: minorUnits,
-    currency,
-    date,
-    category: z.enum(PURCHASE_CATEGORIES),
-    perfumeId: optionalId,
-    createdAt: timestamp,
+    id: isText,
+    title: isText,
+    amountMinorUnits: isMinorUnits,
+    currency: isCurrency,
+    date: isDate,
+    category: allowOneOf(PURCHASE_CATEGORIES),
+    perfumeId: isOptionalId,
+    createdAt: isTimestamp,
   }),
   collectionItems: createRowSchema({
-    id,
-    perfumeId: id,
-    kind: z.enum(COLLECTION_KINDS),
-    rating: z.nullable(
-      z.number().check(
-        z.gte(RATING_STEP),
-        z.lte(MAXIMUM_RATING),
-        z.refine(rating => rating % RATING_STEP === 0),
-      ),
-    ),
-    comment: optionalText,
-    sizeMl: z.nullable(z.number().check(z.gt(0), z.lte(MAXIMUM_SIZE_ML))),
-    purchaseId: optionalId,
-    addedAt: timestamp,
+    id: isText,
+    perfumeId: isText,
+    kind: allowOneOf(COLLECTION_KINDS),
+    rating: allowNull(isRating),
+    comment: isOptionalText,
+    sizeMl: allowNull(allowPositive(MAXIMUM_SIZE_ML)),
+    purchaseId: isOptionalId,
+    addedAt: isTimestamp,
   }),
-  wearEntries: createRowSchema({
-    id,
-    date,
-    mood: z.enum(MOODS),
-    occasion: z.enum(OCCASIONS),
-    customOccasion: optionalText,
-    note: optionalText,
-    hadHeadache: flag,
-  }).check(
-    z.refine(
-      row =>
-        (row.occasion === CUSTOM_OCCASION) === (row.customOccasion !== null),
-    ),
+  wearEntries: createRowSchema(
+    {
+      id: isText,
+      date: isDate,
+      mood: allowOneOf(MOODS),
+      occasion: allowOneOf(OCCASIONS),
+      customOccasion: isOptionalText,
+      note: isOptionalText,
+      hadHeadache: isFlag,
+    },
+    row => (row.occasion === CUSTOM_OCCASION) === (row.customOccasion !== null),
   ),
   wearEntryPerfumes: createRowSchema({
-    wearEntryId: id,
-    perfumeId: id,
-    position,
+    wearEntryId: isText,
+    perfumeId: isText,
+    position: isPosition,
   }),
   medals: createRowSchema({
-    id,
-    code: z.enum(MEDALS.map(medal => medal.code)),
-    earnedAt: timestamp,
-    isCelebrated: flag,
+    id: isText,
+    code: allowOneOf(MEDALS.map(medal => medal.code)),
+    earnedAt: isTimestamp,
+    isCelebrated: isFlag,
   }),
-  waterLogs: createRowSchema({id, date, ml: waterMl, createdAt: timestamp}),
-  sleepLogs: createRowSchema({
-    id,
-    date,
-    bedAt: timestamp,
-    wakeAt: timestamp,
-  }).check(z.refine(hasValidSleepDuration)),
-  programProgress: createRowSchema({
-    programId: id,
-    day: createIntegerSchema(1),
-    doneAt: timestamp,
+  waterLogs: createRowSchema({
+    id: isText,
+    date: isDate,
+    ml: isWaterMl,
+    createdAt: isTimestamp,
   }),
-  meditationSessions: createRowSchema({id, startedAt: timestamp, minutes}),
-  meditationTimers: createRowSchema({
-    startedAt: timestamp,
-    minutes,
-    endsAt: z.nullable(timestamp),
-    remainingMilliseconds: z.nullable(createIntegerSchema(0)),
-  }).check(
-    z.refine(
-      row => (row.endsAt === null) !== (row.remainingMilliseconds === null),
-    ),
+  sleepLogs: createRowSchema(
+    {
+      id: isText,
+      date: isDate,
+      bedAt: isTimestamp,
+      wakeAt: isTimestamp,
+    },
+    hasValidSleepDuration,
   ),
-  nutritionNotes: createRowSchema({id, date, text, createdAt: timestamp}),
+  programProgress: createRowSchema({
+    programId: isText,
+    day: allowIntegers(1),
+    doneAt: isTimestamp,
+  }),
+  meditationSessions: createRowSchema({
+    id: isText,
+    startedAt: isTimestamp,
+    minutes: isMinutes,
+  }),
+  meditationTimers: createRowSchema(
+    {
+      startedAt: isTimestamp,
+      minutes: isMinutes,
+      endsAt: allowNull(isTimestamp),
+      remainingMilliseconds: allowNull(allowIntegers(0)),
+    },
+    row => (row.endsAt === null) !== (row.remainingMilliseconds === null),
+  ),
+  nutritionNotes: createRowSchema({
+    id: isText,
+    date: isDate,
+    text: isText,
+    createdAt: isTimestamp,
+  }),
   stories: createRowSchema({
-    id,
-    kind: z.enum(STORY_KINDS),
-    text,
-    source: optionalText,
-    createdAt: timestamp,
+    id: isText,
+    kind: allowOneOf(STORY_KINDS),
+    text: isText,
+    source: isOptionalText,
+    createdAt: isTimestamp,
   }),
-  customPerfumes: createRowSchema({
-    id,
-    name: text,
-    brandId: optionalId,
-    brandName: optionalText,
-    year: z.nullable(createIntegerSchema(1000, 2999)),
-    form: z.enum(PERFUME_FORMS),
-    bottleId: id,
-    createdAt: timestamp,
-  }).check(z.refine(row => row.brandId === null || row.brandName === null)),
+  customPerfumes: createRowSchema(
+    {
+      id: isText,
+      name: isText,
+      brandId: isOptionalId,
+      brandName: isOptionalText,
+      year: allowNull(allowIntegers(1000, 2999)),
+      form: allowOneOf(PERFUME_FORMS),
+      bottleId: isText,
+      createdAt: isTimestamp,
+    },
+    row => row.brandId === null || row.brandName === null,
+  ),
   customPerfumeNotes: createRowSchema({
-    customPerfumeId: id,
-    tier: z.enum(PYRAMID_TIERS),
-    noteId: id,
-    position,
+    customPerfumeId: isText,
+    tier: allowOneOf(PYRAMID_TIERS),
+    noteId: isText,
+    position: isPosition,
   }),
-  triggerNotes: createRowSchema({noteId: id, addedAt: timestamp}),
+  triggerNotes: createRowSchema({noteId: isText, addedAt: isTimestamp}),
 };
