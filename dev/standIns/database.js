@@ -1,5 +1,10 @@
 const READ_STATEMENT = /^\s*(SELECT|WITH|EXPLAIN|PRAGMA)\b/i;
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'temp_store'];
+const CONNECTION_PRAGMAS = [
+  'foreign_keys',
+  'secure_delete',
+  'temp_store',
+  'cache_size',
+];
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
 
 /**

@@ -9,6 +9,8 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 export async function prepareDatabase(database) {
   await database.execute('PRAGMA foreign_keys = ON');
   await database.execute('PRAGMA secure_delete = ON');
+  // Ten years of a family's rows overflow the default page cache of 2 MB.
+  await database.execute('PRAGMA cache_size = -16384');
   // Android gives SQLite no writable temporary directory.
   await database.execute('PRAGMA temp_store = MEMORY');
 

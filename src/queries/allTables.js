@@ -91,34 +91,41 @@ function buildInsertCommands(tableName, columnNames, rows) {
   return commands;
 }
 
-/** Empties the tables by dropping and recreating them, because with foreign keys on, DELETE visits every row and index entry. */
-async function buildTruncateCommands(database) {
+/**
+ * Replaces every row in one transaction. tables has the shape that readAllTables returns.
+ * The tables are dropped and recreated, because with foreign keys on, DELETE visits every
+ * row; the indexes come last, because one sort is faster than many scattered insertions.
+ */
+export async function replaceAllTables(database, tables) {
+  const columnNames = await getColumnNames(database);
   const definitions = await database.execute(
-    'SELECT tbl_name AS tableName, sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY rowid',
+    'SELECT type, tbl_name AS tableName, sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY rowid',
   );
-  return [
+  const buildCreateCommands = objectType =>
+    definitions
+      .filter(
+        ({type, tableName}) =>
+          type === objectType && TABLE_NAMES.includes(tableName),
+      )
+      .map(({sql}) => ({sql}));
+
+  await database.executeBatch([
     ...TABLE_NAMES.map(tableName => ({
       sql: `DROP TABLE ${tableName}`,
     })).reverse(),
-    ...definitions
-      .filter(({tableName}) => TABLE_NAMES.includes(tableName))
-      .map(({sql}) => ({sql})),
-  ];
-}
-
-/** Replaces every row in one transaction. tables has the shape that readAllTables returns. */
-export async function replaceAllTables(database, tables) {
-  const columnNames = await getColumnNames(database);
-  await database.executeBatch([
-    ...(await buildTruncateCommands(database)),
+    ...buildCreateCommands('table'),
     ...TABLE_NAMES.flatMap(tableName =>
       buildInsertCommands(tableName, columnNames[tableName], tables[tableName]),
     ),
+    ...buildCreateCommands('index'),
   ]);
 }
 
-export async function deleteAllRows(database) {
-  await database.executeBatch(await buildTruncateCommands(database));
+export function deleteAllRows(database) {
+  return replaceAllTables(
+    database,
+    Object.fromEntries(TABLE_NAMES.map(tableName => [tableName, []])),
+  );
 }
 
 /** Rebuilds the file, which drops the free pages and the stale copies of rows that secure_delete misses. */

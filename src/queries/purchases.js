@@ -6,7 +6,8 @@ const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC';
 
 export function listPurchases(database, profileId) {
   return database.execute(
-    `SELECT * FROM purchases WHERE profileId = ? ${NEWEST_FIRST}`,
+    `SELECT id, title, amountMinorUnits, currency, date, category, perfumeId
+    FROM purchases WHERE profileId = ? ${NEWEST_FIRST}`,
     [profileId],
   );
 }

@@ -1,25 +1,13 @@
-import {addDays, countDaysBetween} from '../domain/dates';
+import {countCurrentStreak} from '../domain/streaks';
 
 const RECENT_ENTRY_COUNT = 60;
 
-/** Counts the consecutive logged days that end today or, while today is not logged, yesterday. */
 export async function getCurrentStreak(database, profileId, today) {
-  const [{endDate}] = await database.execute(
-    'SELECT max(date) AS endDate FROM wearEntries WHERE profileId = ? AND date BETWEEN ? AND ?',
-    [profileId, addDays(today, -1), today],
+  const [{datesJson}] = await database.execute(
+    'SELECT json_group_array(date ORDER BY date DESC) AS datesJson FROM wearEntries WHERE profileId = ? AND date <= ?',
+    [profileId, today],
   );
-  if (!endDate) {
-    return 0;
-  }
-  const [{startDate}] = await database.execute(
-    `SELECT date AS startDate FROM wearEntries AS entry
-    WHERE profileId = ? AND date <= ? AND NOT EXISTS (
-      SELECT 1 FROM wearEntries WHERE profileId = entry.profileId AND date = date(entry.date, '-1 day')
-    )
-    ORDER BY date DESC LIMIT 1`,
-    [profileId, endDate],
-  );
-  return countDaysBetween(startDate, endDate) + 1;
+  return countCurrentStreak(JSON.parse(datesJson), today);
 }
 
 /** Returns {wearCount, headacheCount, lastWornDate}; lastWornDate is null if it was never worn. */
