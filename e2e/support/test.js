@@ -10,7 +10,7 @@ export const test = baseTest.extend({
   language: ['en', {option: true}],
 
   /** Drives the app in the project's language, and fails the test on an uncaught error or a request to another host. */
-  app: async ({page, language, baseURL}, use) => {
+  app: async ({page, language, baseURL}, provide) => {
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
     page.on('request', request => {
@@ -22,13 +22,13 @@ export const test = baseTest.extend({
       }
     });
     await page.clock.setSystemTime(START_TIME);
-    await use(createAppDriver(page, language));
+    await provide(createAppDriver(page, language));
     expect(problems).toEqual([]);
   },
 
   /** capture(name) records the current screen, or audits it in an accessibility project. */
-  capture: ({page, language}, use, {project}) =>
-    use(name =>
+  capture: ({page, language}, provide, {project}) =>
+    provide(name =>
       project.name.startsWith('accessibility')
         ? checkAccessibility(page, name)
         : captureScreen(page, language, name),

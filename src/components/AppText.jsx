@@ -30,7 +30,9 @@ function AppText({
   const {colors} = useTheme();
   const {direction} = useLanguage();
   const text = String(children);
-  const writingDirection = (isVerbatim && detectDirection(text)) || direction;
+  const textAlign = isCentered ? 'center' : layout.startTextAlign;
+  const textDirection = detectDirection(text);
+  const writingDirection = (isVerbatim && textDirection) || direction;
 
   return (
     <Text
@@ -39,9 +41,9 @@ function AppText({
         getTextStyle({variant, weight, isArabic: containsArabic(text)}),
         {
           color: colors[color],
-          textAlign: isCentered ? 'center' : layout.startTextAlign,
+          textAlign,
         },
-        detectDirection(text) && {writingDirection},
+        textDirection && {writingDirection},
         style,
       ]}
       {...textProps}>

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import IconButton from '../../components/IconButton';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
+import {useUndoableDelete} from '../hooks/useUndoableDelete';
+import IconButton from './IconButton';
 
 /** The header action of a form that edits record. It takes the options of useUndoableDelete. */
 function DeleteAction({record, label, ...deleteOptions}) {

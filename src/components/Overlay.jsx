@@ -1,6 +1,7 @@
 import {Portal} from '@gorhom/portal';
 import {useContext, useEffect} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
+import DirectionView from './DirectionView';
 import {OVERLAY_HOST_NAME, OverlayCountContext} from './OverlayHost';
 
 /**
@@ -16,7 +17,11 @@ function Overlay({children}) {
     return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount]);
 
-  return <Portal hostName={OVERLAY_HOST_NAME}>{children}</Portal>;
+  return (
+    <Portal hostName={OVERLAY_HOST_NAME}>
+      <DirectionView style={StyleSheet.absoluteFill}>{children}</DirectionView>
+    </Portal>
+  );
 }
 
 export default Overlay;

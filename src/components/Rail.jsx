@@ -1,10 +1,15 @@
+import {Children} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useLanguage} from '../context/LanguageContext';
 import {SCREEN_MARGIN, spacing} from '../theme/metrics';
+import Deferred from './Deferred';
+
+const VISIBLE_ITEM_COUNT = 5;
 
 /** A short horizontal list that runs to the screen's edges. */
 function Rail({gap = 'md', children}) {
   const {direction} = useLanguage();
+  const items = Children.toArray(children);
 
   return (
     <ScrollView
@@ -15,7 +20,8 @@ function Rail({gap = 'md', children}) {
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={[styles.content, {gap: spacing[gap]}]}>
-      {children}
+      {items.slice(0, VISIBLE_ITEM_COUNT)}
+      <Deferred>{items.slice(VISIBLE_ITEM_COUNT)}</Deferred>
     </ScrollView>
   );
 }

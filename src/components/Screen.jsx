@@ -1,13 +1,15 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import DirectionView from './DirectionView';
 
 function Screen({children}) {
   const {colors} = useTheme();
 
   return (
-    <View style={[styles.screen, {backgroundColor: colors.background}]}>
+    <DirectionView
+      style={[styles.screen, {backgroundColor: colors.background}]}>
       {children}
-    </View>
+    </DirectionView>
   );
 }
 

@@ -11,6 +11,7 @@ import {
   spacing,
 } from '../theme/metrics';
 import AppText from './AppText';
+import DirectionView from './DirectionView';
 import TextButton from './TextButton';
 
 // Clears the tab bar and the bottom action bar.
@@ -38,25 +39,27 @@ function SnackbarHost() {
         !snackbar.onAction && styles.inert,
         {bottom: insets.bottom + BOTTOM_OFFSET},
       ]}>
-      <Animated.View
-        role="status"
-        entering={FadeIn.duration(ANIMATION_DURATION)}
-        style={[styles.snackbar, {backgroundColor: colors.textPrimary}]}>
-        <AppText
-          variant="label"
-          weight="regular"
-          color="background"
-          style={styles.message}>
-          {snackbar.message}
-        </AppText>
-        {snackbar.onAction && (
-          <TextButton
-            title={snackbar.actionLabel}
+      <DirectionView>
+        <Animated.View
+          role="status"
+          entering={FadeIn.duration(ANIMATION_DURATION)}
+          style={[styles.snackbar, {backgroundColor: colors.textPrimary}]}>
+          <AppText
+            variant="label"
+            weight="regular"
             color="background"
-            onPress={runAction}
-          />
-        )}
-      </Animated.View>
+            style={styles.message}>
+            {snackbar.message}
+          </AppText>
+          {snackbar.onAction && (
+            <TextButton
+              title={snackbar.actionLabel}
+              color="background"
+              onPress={runAction}
+            />
+          )}
+        </Animated.View>
+      </DirectionView>
     </KeyboardStickyView>
   );
 }

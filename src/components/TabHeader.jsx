@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLanguage} from '../context/LanguageContext';
@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
   header: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md},
 });
 
-export default TabHeader;
+export default memo(TabHeader);

@@ -4,7 +4,7 @@ import {createI18n} from '../i18n/createI18n';
 import {createLocalizer} from '../i18n/createLocalizer';
 import {useSettings} from './SettingsContext';
 
-const LanguageContext = createContext(null);
+export const LanguageContext = createContext(null);
 
 export function LanguageProvider({children}) {
   const {language} = useSettings();

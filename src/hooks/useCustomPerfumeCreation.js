@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {v4 as createId} from 'uuid';
 import {useCatalog} from '../context/CatalogContext';
 
@@ -20,9 +20,12 @@ export function useCustomPerfumeCreation(onCreated) {
     }
   }, [createdPerfume]);
 
-  return (name = '') => {
-    const perfumeId = createId();
-    setPendingId(perfumeId);
-    navigation.navigate('CustomPerfumeForm', {perfumeId, name});
-  };
+  return useCallback(
+    (name = '') => {
+      const perfumeId = createId();
+      setPendingId(perfumeId);
+      navigation.navigate('CustomPerfumeForm', {perfumeId, name});
+    },
+    [navigation],
+  );
 }

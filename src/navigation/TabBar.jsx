@@ -3,9 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {StyleSheet, View} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import AppText from '../components/AppText';
 import BottleGlyph from '../components/BottleGlyph';
+import DirectionView from '../components/DirectionView';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import {useLanguage} from '../context/LanguageContext';
@@ -21,13 +23,37 @@ const TAB_ICONS = {
   More: LayoutGrid,
 };
 
+const Tab = memo(({name, isSelected, navigate}) => {
+  const {t} = useLanguage();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  const title = t(`common.tabs.${name}`);
+
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isSelected}
+      onPress={() => navigate(name)}
+      style={styles.tab}>
+      <Icon glyph={TAB_ICONS[name]} color={color} />
+      <AppText
+        variant="tab"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+});
+
 /** Each tab is as wide as its label needs, because six equal tabs clip the longer labels. */
 function TabBar({state, navigation, insets}) {
-  const {t} = useLanguage();
   const {colors} = useTheme();
 
   return (
-    <View
+    <DirectionView
       role="tablist"
       style={[
         styles.bar,
@@ -37,31 +63,15 @@ function TabBar({state, navigation, insets}) {
           borderColor: colors.border,
         },
       ]}>
-      {state.routes.map(({key, name}, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const title = t(`common.tabs.${name}`);
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            label={title}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}>
-            <Icon glyph={TAB_ICONS[name]} color={color} />
-            <AppText
-              variant="tab"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}>
-              {title}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+      {state.routes.map(({key, name}, index) => (
+        <Tab
+          key={key}
+          name={name}
+          isSelected={index === state.index}
+          navigate={navigation.navigate}
+        />
+      ))}
+    </DirectionView>
   );
 }
 

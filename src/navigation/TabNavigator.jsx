@@ -5,6 +5,7 @@ import EncyclopediaScreen from '../screens/Encyclopedia/EncyclopediaScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
 import MoreScreen from '../screens/More/MoreScreen';
 import WearLogScreen from '../screens/WearLog/WearLogScreen';
+import FocusedLanguage from './FocusedLanguage';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -13,9 +14,16 @@ const SCREEN_OPTIONS = {headerShown: false};
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
+const renderScreenLayout = ({children}) => (
+  <FocusedLanguage>{children}</FocusedLanguage>
+);
+
 function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Encyclopedia" component={EncyclopediaScreen} />
       <Tab.Screen name="Collection" component={CollectionScreen} />

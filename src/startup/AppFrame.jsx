@@ -1,16 +1,18 @@
-import {StatusBar, StyleSheet} from 'react-native';
-import DirectionView from '../components/DirectionView';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useLanguage} from '../context/LanguageContext';
 import {useTheme} from '../context/ThemeContext';
 
-/** The root view, which sets the direction of the whole layout. */
+/** The root view. Each screen and overlay sets its direction again, so that a hidden one can change later. */
 function AppFrame({children}) {
   const {colors, isDark} = useTheme();
+  const {direction} = useLanguage();
 
   return (
-    <DirectionView style={[styles.frame, {backgroundColor: colors.background}]}>
+    <View
+      style={[styles.frame, {direction, backgroundColor: colors.background}]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </DirectionView>
+    </View>
   );
 }
 

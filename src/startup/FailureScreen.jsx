@@ -1,11 +1,14 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import ErrorState from '../components/ErrorState';
+import Screen from '../components/Screen';
 
 function FailureScreen({kind, onRetry}) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <ErrorState kind={kind} onRetry={onRetry} />
-    </ScrollView>
+    <Screen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ErrorState kind={kind} onRetry={onRetry} />
+      </ScrollView>
+    </Screen>
   );
 }
 

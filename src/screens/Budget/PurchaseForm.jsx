@@ -1,15 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import AmountField from '../../components/AmountField';
 import ChoiceField from '../../components/ChoiceField';
 import CurrencyField from '../../components/CurrencyField';
 import DateField from '../../components/DateField';
+import DeleteAction from '../../components/DeleteAction';
 import FormScreen from '../../components/FormScreen';
-import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
 import {PURCHASE_CATEGORIES} from '../../domain/budget';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
 import {deletePurchase, savePurchase} from '../../queries/purchases';
 import CollectionItemsField from './CollectionItemsField';
 import LinkedPerfumeField from './LinkedPerfumeField';
@@ -21,12 +19,6 @@ function PurchaseForm({purchase, item, onFinished}) {
   const {profile} = useProfile();
   const {form, linkPerfume} = usePurchaseForm(purchase, item);
   const {id, currency, perfumeId} = form.values;
-  const deleteWithUndo = useUndoableDelete({
-    deleteFunction: deletePurchase,
-    restoreFunction: savePurchase,
-    getMessage: () => t('budget.form.deleted'),
-    onDeleted: form.finish,
-  });
 
   return (
     <FormScreen
@@ -34,11 +26,13 @@ function PurchaseForm({purchase, item, onFinished}) {
       title={t(purchase ? 'budget.form.editTitle' : 'budget.form.newTitle')}
       headerActions={
         purchase && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteAction
+            record={purchase}
             label={t('budget.form.delete')}
-            onPress={() => deleteWithUndo(purchase)}
+            deleteFunction={deletePurchase}
+            restoreFunction={savePurchase}
+            getMessage={() => t('budget.form.deleted')}
+            onDeleted={form.finish}
           />
         )
       }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
@@ -21,13 +21,21 @@ function EncyclopediaScreen() {
     setText(perfume.nameEn);
     setFilters(NO_FILTERS);
   });
+  // The field echoes a keystroke first; the results follow in an interruptible render.
+  const searchText = useDeferredValue(text);
   const isSearching =
-    text.trim() !== '' || selectedIds !== null || hasActiveFilters(filters);
+    searchText.trim() !== '' ||
+    selectedIds !== null ||
+    hasActiveFilters(filters);
 
-  function clearSearch() {
+  const selectFamily = useCallback(
+    familyId => setFilters({...NO_FILTERS, familyId}),
+    [],
+  );
+  const clearSearch = useCallback(() => {
     setText('');
     setFilters(NO_FILTERS);
-  }
+  }, []);
 
   return (
     <Screen>
@@ -41,7 +49,7 @@ function EncyclopediaScreen() {
       <FilterBar filters={filters} onChange={setFilters} />
       {isSearching ? (
         <SearchResults
-          text={text}
+          text={searchText}
           filters={filters}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
@@ -49,9 +57,7 @@ function EncyclopediaScreen() {
           onCreate={createCustomPerfume}
         />
       ) : (
-        <Landing
-          onSelectFamily={familyId => setFilters({...NO_FILTERS, familyId})}
-        />
+        <Landing onSelectFamily={selectFamily} />
       )}
       {selectedIds && (
         <SelectionBar

@@ -2,9 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import Flower from 'lucide-react-native/icons/flower-2';
 import Users from 'lucide-react-native/icons/users';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {getAwardWinners} from '../../catalog/lookups';
 import Chip from '../../components/Chip';
+import Deferred from '../../components/Deferred';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import NoteTile from '../../components/NoteTile';
@@ -68,37 +70,39 @@ function Landing({onSelectFamily}) {
             ))}
         </Rail>
       </Section>
-      <HouseRail brandKind="gulf" />
-      <Section title={t('search.landing.families')}>
-        <Rail gap="sm">
-          {catalog.families.map(family => (
-            <Chip
-              key={family.id}
-              title={localize(family)}
-              onPress={() => onSelectFamily(family.id)}
-            />
-          ))}
-        </Rail>
-      </Section>
-      <HouseRail brandKind="specialized" />
-      <Section title={t('search.landing.directories')}>
-        <View>
-          {Object.entries(DIRECTORY_ICONS).map(([recordKind, icon]) => (
-            <ListRow
-              key={recordKind}
-              title={t(`search.directories.${recordKind}`)}
-              subtitle={t(`search.directoryCounts.${recordKind}`, {
-                count: catalog[recordKind].length,
-              })}
-              leading={<IconTile icon={icon} />}
-              hasChevron
-              onPress={() => openDirectory(recordKind)}
-            />
-          ))}
-        </View>
-      </Section>
+      <Deferred>
+        <HouseRail brandKind="gulf" />
+        <Section title={t('search.landing.families')}>
+          <Rail gap="sm">
+            {catalog.families.map(family => (
+              <Chip
+                key={family.id}
+                title={localize(family)}
+                onPress={() => onSelectFamily(family.id)}
+              />
+            ))}
+          </Rail>
+        </Section>
+        <HouseRail brandKind="specialized" />
+        <Section title={t('search.landing.directories')}>
+          <View>
+            {Object.entries(DIRECTORY_ICONS).map(([recordKind, icon]) => (
+              <ListRow
+                key={recordKind}
+                title={t(`search.directories.${recordKind}`)}
+                subtitle={t(`search.directoryCounts.${recordKind}`, {
+                  count: catalog[recordKind].length,
+                })}
+                leading={<IconTile icon={icon} />}
+                hasChevron
+                onPress={() => openDirectory(recordKind)}
+              />
+            ))}
+          </View>
+        </Section>
+      </Deferred>
     </ScrollContent>
   );
 }
 
-export default Landing;
+export default memo(Landing);

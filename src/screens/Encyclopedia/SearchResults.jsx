@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {searchPerfumes} from '../../catalog/search';
 import {sortByName} from '../../catalog/sorting';
 import AppList from '../../components/AppList';
@@ -104,4 +104,4 @@ function SearchResults({
   );
 }
 
-export default SearchResults;
+export default memo(SearchResults);

@@ -64,10 +64,10 @@ const styles = StyleSheet.create({
   },
 });
 
-const BOTTLE_STYLES = StyleSheet.create({
+const BOTTLE_STYLES = {
   bottle: {width: 240, height: SLIDE_HEIGHT},
   notes: {width: 172, height: 215, marginTop: 64},
   house: {width: 144, height: 180},
-});
+};
 
 export default CarouselSlide;

@@ -41,7 +41,14 @@ function PerfumeCarousel({perfume}) {
         direction="ltr"
         onLayout={onLayout}
         style={styles.viewport}>
-        {width > 0 && (
+        {width === 0 ? (
+          <CarouselSlide
+            slide={activeSlide}
+            perfume={perfume}
+            notes={notes}
+            brand={brand}
+          />
+        ) : (
           <Carousel
             key={[direction, ...slides].join()}
             testID="carousel"

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {getPerfume, getPerfumeNoteIds} from '../../catalog/lookups';
 import Column from '../../components/Column';
+import Deferred from '../../components/Deferred';
 import ExportCardButton from '../../components/ExportCardButton';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
@@ -57,13 +58,19 @@ function PerfumeScreen({navigation, route}) {
             <Notice tone="warning" icon={Trophy} text={awardsText} />
           )}
         </Column>
-        {getPerfumeNoteIds(perfume).length > 0 && <Pyramid perfume={perfume} />}
-        <Column isInset gap="lg">
-          {perfume.seasons.length > 0 && <SeasonsAndTimes perfume={perfume} />}
-          <HeadachePanel perfume={perfume} />
-        </Column>
-        <DiarySection perfume={perfume} itemsQuery={itemsQuery} />
-        <SimilarPerfumes perfume={perfume} />
+        <Deferred>
+          {getPerfumeNoteIds(perfume).length > 0 && (
+            <Pyramid perfume={perfume} />
+          )}
+          <Column isInset gap="lg">
+            {perfume.seasons.length > 0 && (
+              <SeasonsAndTimes perfume={perfume} />
+            )}
+            <HeadachePanel perfume={perfume} />
+          </Column>
+          <DiarySection perfume={perfume} itemsQuery={itemsQuery} />
+          <SimilarPerfumes perfume={perfume} />
+        </Deferred>
       </HeroScrollView>
       {!perfume.isUnknown && (
         <PerfumeActions perfume={perfume} items={itemsQuery.data ?? []} />

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
 });
 
-const TIER_STYLES = StyleSheet.create({
+const TIER_STYLES = {
   top: {width: '72%', borderTopLeftRadius: 88, borderTopRightRadius: 88},
   heart: {
     width: '86%',
@@ -80,6 +80,6 @@ const TIER_STYLES = StyleSheet.create({
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
   },
-});
+};
 
 export default Pyramid;

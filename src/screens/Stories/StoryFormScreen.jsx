@@ -1,15 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import {v4 as createId} from 'uuid';
 import ChoiceField from '../../components/ChoiceField';
+import DeleteAction from '../../components/DeleteAction';
 import FormScreen from '../../components/FormScreen';
-import IconButton from '../../components/IconButton';
 import RecordLoader from '../../components/RecordLoader';
 import TextField from '../../components/TextField';
 import {useLanguage} from '../../context/LanguageContext';
 import {STORY_KINDS, validateStory} from '../../domain/stories';
 import {useForm} from '../../hooks/useForm';
 import {useQuery} from '../../hooks/useQuery';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
 import {deleteStory, getStory, saveStory} from '../../queries/stories';
 
 function StoryForm({story}) {
@@ -25,12 +23,6 @@ function StoryForm({story}) {
     validate: validateStory,
     saveFunction: saveStory,
   });
-  const deleteRecord = useUndoableDelete({
-    deleteFunction: deleteStory,
-    restoreFunction: saveStory,
-    getMessage: ({kind}) => t(`knowledge.stories.deleted.${kind}`),
-    onDeleted: form.finish,
-  });
 
   return (
     <FormScreen
@@ -38,11 +30,13 @@ function StoryForm({story}) {
       title={story ? t('knowledge.stories.edit') : t('knowledge.stories.add')}
       headerActions={
         story && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteAction
+            record={story}
             label={t('common.delete')}
-            onPress={() => deleteRecord(story)}
+            deleteFunction={deleteStory}
+            restoreFunction={saveStory}
+            getMessage={({kind}) => t(`knowledge.stories.deleted.${kind}`)}
+            onDeleted={form.finish}
           />
         )
       }>

@@ -1,9 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import {v4 as createId} from 'uuid';
 import AppText from '../../components/AppText';
 import ChoiceField from '../../components/ChoiceField';
+import DeleteAction from '../../components/DeleteAction';
 import FormScreen from '../../components/FormScreen';
-import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import Toggle from '../../components/Toggle';
@@ -11,7 +10,6 @@ import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import {CUSTOM_OCCASION, OCCASIONS, validateWearEntry} from '../../domain/wear';
 import {useForm} from '../../hooks/useForm';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
 import {deleteWearEntry, saveWearEntry} from '../../queries/wearEntries';
 import MoodField from './MoodField';
 import WornPerfumesField from './WornPerfumesField';
@@ -40,12 +38,6 @@ function WearEntryForm({entry, date, addedPerfumeId}) {
       validateWearEntry(values, {today, hasEntry: entry !== null}),
     saveFunction: saveWearEntry,
   });
-  const deleteEntry = useUndoableDelete({
-    deleteFunction: deleteWearEntry,
-    restoreFunction: saveWearEntry,
-    getMessage: () => t('wear.deleted'),
-    onDeleted: form.finish,
-  });
   const dateError = form.getFieldProps('date').error;
 
   return (
@@ -54,11 +46,13 @@ function WearEntryForm({entry, date, addedPerfumeId}) {
       title={formatDate(date, 'weekdayDayMonth')}
       headerActions={
         entry && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteAction
+            record={entry}
             label={t('wear.delete')}
-            onPress={() => deleteEntry(entry)}
+            deleteFunction={deleteWearEntry}
+            restoreFunction={saveWearEntry}
+            getMessage={() => t('wear.deleted')}
+            onDeleted={form.finish}
           />
         )
       }>

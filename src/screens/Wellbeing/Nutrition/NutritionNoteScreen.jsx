@@ -1,5 +1,6 @@
 import {v4 as createId} from 'uuid';
 import DateField from '../../../components/DateField';
+import DeleteAction from '../../../components/DeleteAction';
 import FormScreen from '../../../components/FormScreen';
 import TextField from '../../../components/TextField';
 import {useLanguage} from '../../../context/LanguageContext';
@@ -10,7 +11,6 @@ import {
   deleteNutritionNote,
   saveNutritionNote,
 } from '../../../queries/nutritionNotes';
-import DeleteAction from '../DeleteAction';
 
 /** Edits params.note, or creates a note without it. */
 function NutritionNoteScreen({route}) {

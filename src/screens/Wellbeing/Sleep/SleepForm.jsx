@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {v4 as createId} from 'uuid';
 import DateField from '../../../components/DateField';
+import DeleteAction from '../../../components/DeleteAction';
 import Field from '../../../components/Field';
 import FormScreen from '../../../components/FormScreen';
 import Row from '../../../components/Row';
@@ -20,7 +21,6 @@ import {
   saveSleepLog,
   saveSleepTimes,
 } from '../../../queries/sleepLogs';
-import DeleteAction from '../DeleteAction';
 import SleepDurationCard from './SleepDurationCard';
 
 const DEFAULT_TIMES = {bedTime: '23:00', wakeTime: '07:00'};
