@@ -87,6 +87,22 @@ test('stores a size typed in Arabic digits', async () => {
   expect(await listItems()).toMatchObject([{sizeMl: 1.5}]);
 });
 
+test('keeps a comment saved on the perfume page while the item form was open', async () => {
+  const listItems = await renderWithItems({kind: 'owned'});
+  await press('Collection', 'tab');
+  await press(/^Shalimar/);
+  await enterText('Bottle size (ml)', '50');
+  await press(/^Shalimar/);
+  await press('Rate and comment');
+  await enterText('Comment', 'Smoky');
+  await press('Save');
+  await press('Back');
+
+  await press('Save');
+
+  expect(await listItems()).toMatchObject([{comment: 'Smoky', sizeMl: 50}]);
+});
+
 test('offers to record the price after a move to Owned', async () => {
   await renderWithItems({kind: 'wishlist'});
   await press('Collection', 'tab');

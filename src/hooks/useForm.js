@@ -9,7 +9,7 @@ import {useMutation} from './useMutation';
  */
 export function useForm({initialValues, validate, saveFunction, onSaved}) {
   const {t} = useLanguage();
-  const [storedValues] = useState(initialValues);
+  const [storedValues, setStoredValues] = useState(initialValues);
   const [values, setValues] = useState(storedValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [outcome, setOutcome] = useState(null);
@@ -27,6 +27,15 @@ export function useForm({initialValues, validate, saveFunction, onSaved}) {
     setValues(current => ({...current, [name]: value}));
   }
 
+  /** Takes over each field that another screen has saved since, so that this form does not write it back. */
+  function adoptStoredValues(newStoredValues) {
+    const changedEntries = Object.entries(newStoredValues).filter(
+      ([name, value]) => value !== storedValues[name],
+    );
+    setStoredValues(newStoredValues);
+    setValues(current => ({...current, ...Object.fromEntries(changedEntries)}));
+  }
+
   function submit() {
     setHasSubmitted(true);
     const isValid = !Object.values(validate(values)).some(Boolean);
@@ -38,6 +47,7 @@ export function useForm({initialValues, validate, saveFunction, onSaved}) {
   return {
     values,
     setValue,
+    adoptStoredValues,
     submit,
     /** Ends the form without saving, as after a delete. */
     finish: () => setOutcome({}),

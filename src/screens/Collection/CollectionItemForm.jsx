@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
+import {useEffect, useEffectEvent} from 'react';
 import {StyleSheet} from 'react-native';
 import {getPerfume} from '../../catalog/lookups';
 import Button from '../../components/Button';
@@ -19,6 +20,14 @@ import {useOpenPerfume} from '../../hooks/useOpenPerfume';
 import {saveCollectionItem} from '../../queries/collectionItems';
 import PurchaseLinkField from './PurchaseLinkField';
 
+function getFormValues(item) {
+  return {
+    ...item,
+    comment: item.comment ?? '',
+    sizeText: String(item.sizeMl ?? ''),
+  };
+}
+
 function saveFormValues(database, profileId, values, timestamp) {
   const item = {
     ...values,
@@ -28,23 +37,30 @@ function saveFormValues(database, profileId, values, timestamp) {
   return saveCollectionItem(database, profileId, item, timestamp);
 }
 
-function CollectionItemForm({item}) {
+/** item is the row as the form opened, and latestItem follows edits from the perfume page and the purchase form. */
+function CollectionItemForm({item, latestItem}) {
   const {t} = useLanguage();
   const perfume = getPerfume(useCatalog(), item.perfumeId);
   const openPerfume = useOpenPerfume();
   const focusItem = useFocusCollectionItem();
   const announceMove = useAnnounceItemMove();
   const form = useForm({
-    initialValues: {
-      ...item,
-      comment: item.comment ?? '',
-      sizeText: String(item.sizeMl ?? ''),
-    },
+    initialValues: getFormValues(item),
     validate: validateCollectionItem,
     saveFunction: saveFormValues,
   });
   const deleteItem = useDeleteCollectionItem(form.finish);
   const movedItem = form.result?.kind !== item.kind && form.result;
+
+  const adoptItem = useEffectEvent(storedItem =>
+    form.adoptStoredValues(getFormValues(storedItem)),
+  );
+
+  useEffect(() => {
+    if (latestItem) {
+      adoptItem(latestItem);
+    }
+  }, [latestItem]);
 
   function showMovedItem() {
     focusItem(movedItem);

@@ -8,7 +8,7 @@ function CollectionItemScreen({route}) {
 
   return (
     <RecordLoader query={itemQuery}>
-      {item => <CollectionItemForm item={item} />}
+      {item => <CollectionItemForm item={item} latestItem={itemQuery.data} />}
     </RecordLoader>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,24 +13,9 @@ import Row from '../../components/Row';
 import TextButton from '../../components/TextButton';
 import {useLanguage} from '../../context/LanguageContext';
 import {useQuery} from '../../hooks/useQuery';
-import {getCollectionItem} from '../../queries/collectionItems';
 import {getPurchase, hasPurchases} from '../../queries/purchases';
 import {spacing} from '../../theme/metrics';
 import PurchasePickerSheet from './PurchasePickerSheet';
-
-/** The purchase form writes an item's link directly, so onChange follows each change of the stored link. */
-function useStoredLinkUpdates(item, onChange) {
-  const {data: storedItem} = useQuery(getCollectionItem, item.id);
-  const [knownPurchaseId, setKnownPurchaseId] = useState(item.purchaseId);
-  const handleChange = useEffectEvent(onChange);
-
-  useEffect(() => {
-    if (storedItem && storedItem.purchaseId !== knownPurchaseId) {
-      setKnownPurchaseId(storedItem.purchaseId);
-      handleChange(storedItem.purchaseId);
-    }
-  }, [storedItem, knownPurchaseId]);
-}
 
 /** value is the unsaved purchaseId of item, or null. */
 function PurchaseLinkField({item, value, onChange}) {
@@ -40,7 +25,6 @@ function PurchaseLinkField({item, value, onChange}) {
   const purchaseQuery = useQuery(getPurchase, value);
   const {data: hasAnyPurchase} = useQuery(hasPurchases);
   const openForm = params => navigation.navigate('PurchaseForm', params);
-  useStoredLinkUpdates(item, onChange);
 
   function selectPurchase(purchase) {
     setIsPickerOpen(false);
