@@ -22,7 +22,7 @@ function ProgressBar({percent, label, color = 'accent'}) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={filledPercent}
-      style={[styles.track, {backgroundColor: colors.border}]}>
+      style={[styles.track, {backgroundColor: colors.track}]}>
       <Animated.View
         style={[
           styles.fill,

@@ -46,6 +46,7 @@ function SheetPanel({title, isTall = false, footer, onClose, children}) {
           isTall && styles.flexible,
           {
             backgroundColor: colors.background,
+            borderColor: colors.border,
             paddingBottom: insets.bottom + spacing.md,
           },
         ]}>
@@ -76,6 +77,8 @@ const styles = StyleSheet.create({
   container: {justifyContent: 'flex-end'},
   panel: {
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
   },

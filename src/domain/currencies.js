@@ -1,4 +1,4 @@
-export const GULF_CURRENCIES = ['SAR', 'AED', 'KWD', 'QAR', 'BHD', 'OMR'];
+const GULF_CURRENCIES = ['SAR', 'AED', 'KWD', 'QAR', 'BHD', 'OMR'];
 
 const CURRENCY_BY_REGION = {
   SA: 'SAR',

@@ -20,10 +20,10 @@ export const OCCASIONS = [
   'travel',
   CUSTOM_OCCASION,
 ];
-export const MAXIMUM_OCCASION_LENGTH = 60;
+const MAXIMUM_OCCASION_LENGTH = 60;
 
 /** A stored entry stays editable when a time zone change puts its date after today. */
-export function canLogDate(date, today, hasEntry) {
+function canLogDate(date, today, hasEntry) {
   return hasEntry || date <= today;
 }
 

@@ -9,7 +9,7 @@ import {
 import {buildMedalCommands} from './medals';
 
 /** Returns the entries from startDate to endDate inclusive, newest first, each with its perfumeIds. */
-export async function listWearEntries(database, profileId, startDate, endDate) {
+async function listWearEntries(database, profileId, startDate, endDate) {
   const rows = await database.execute(
     `SELECT *, (
       SELECT json_group_array(perfumeId ORDER BY position) FROM wearEntryPerfumes WHERE wearEntryId = entry.id

@@ -4,7 +4,8 @@ const RECENT_ENTRY_COUNT = 60;
 
 export async function getCurrentStreak(database, profileId, today) {
   const [{datesJson}] = await database.execute(
-    'SELECT json_group_array(date ORDER BY date DESC) AS datesJson FROM wearEntries WHERE profileId = ? AND date <= ?',
+    `SELECT json_group_array(date) AS datesJson
+    FROM (SELECT date FROM wearEntries WHERE profileId = ? AND date <= ? ORDER BY date DESC)`,
     [profileId, today],
   );
   return countCurrentStreak(JSON.parse(datesJson), today);

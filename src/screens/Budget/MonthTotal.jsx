@@ -27,7 +27,7 @@ function MonthTotal({totalMinorUnits}) {
             : 'largeFigure'
         }
         isCentered
-        maxFontSizeMultiplier={1.15}>
+        maxFontSizeMultiplier={1}>
         {totalText}
       </AppText>
       {usage && (

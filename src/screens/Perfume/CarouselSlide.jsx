@@ -43,7 +43,7 @@ function CarouselSlide({slide, perfume, notes, brand}) {
             <DiscImage record={note} size={NOTE_SIZE} />
           </View>
         ))}
-      {slide === 'house' && <BrandPlate brand={brand} width={198} />}
+      {slide === 'house' && <BrandPlate brand={brand} width={174} />}
       <CatalogImage imageKey={perfume.image} style={BOTTLE_STYLES[slide]} />
     </View>
   );

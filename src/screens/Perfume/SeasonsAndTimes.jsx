@@ -55,7 +55,7 @@ function SeasonsAndTimes({perfume}) {
               variant="caption"
               weight={isSuited ? 'semibold' : 'regular'}
               color={isSuited ? 'accent' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={1.15}>
               {getName(period)}
             </AppText>
           </View>
