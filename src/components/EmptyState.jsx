@@ -5,7 +5,7 @@ import Arch from './Arch';
 import CatalogImage from './CatalogImage';
 import Icon from './Icon';
 
-/** Shows an unlabeled bottle (bottleId) or an icon in an arch; children are the actions. */
+/** Shows an unlabeled bottle (bottleId) or an icon in an arch, if given; children are the actions. */
 function EmptyState({bottleId, icon, title, message, children}) {
   return (
     <View style={styles.container}>

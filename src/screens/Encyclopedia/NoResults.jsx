@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {Fragment, useEffect, useState} from 'react';
 import {suggestPerfumes} from '../../catalog/search';
 import Button from '../../components/Button';
@@ -26,9 +25,7 @@ function NoResults({text, renderPerfume, onClear, onCreate}) {
 
   return (
     <>
-      <EmptyState
-        icon={suggestions.length === 0 && SearchX}
-        title={t('search.noResults')}>
+      <EmptyState title={t('search.noResults')}>
         <Button
           variant="tinted"
           title={t('search.clearFilters')}
