@@ -9,7 +9,6 @@ export const SPELLING_SEPARATOR = '|';
  * Returns the normalized forms of a record's names and aliases:
  * - `en` and `ar` are the sort keys;
  * - `spaced` lists every spelling, as in "| cool water| كول ووتر|";
- * - `joined` is `spaced` without its spaces;
  * - `signatures` is an array of how each spelling sounds.
  */
 export function createNameKeys({nameEn, nameAr, aliases = []}) {
@@ -28,7 +27,6 @@ export function createNameKeys({nameEn, nameAr, aliases = []}) {
     en: normalizeText(nameEn),
     ar: normalizeText(nameAr),
     spaced,
-    joined: spaced.replace(/ /g, ''),
     signatures: [...new Set(phoneticKeys)].filter(Boolean).map(getSignature),
   };
 }

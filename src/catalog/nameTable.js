@@ -19,11 +19,14 @@ export const MatchRank = {
 /** Indexes the names and aliases of `records`. */
 export function buildNameTable(records) {
   const keys = records.map(getNameKeys);
+  const spacedKeys = keys.map(key => key.spaced);
+  // One pass over the concatenated text is faster on Hermes than a replacement per key.
+  const joinedKeys = spacedKeys.join('\n').split(' ').join('').split('\n');
   return {
     records,
     keys,
-    spaced: createKeyList(keys.map(key => key.spaced)),
-    joined: createKeyList(keys.map(key => key.joined)),
+    spaced: createKeyList(spacedKeys),
+    joined: createKeyList(joinedKeys),
   };
 }
 

@@ -1,8 +1,9 @@
 // In descending order, so that a note in two tiers is first seen at its highest.
+// The ratio is 2 : 1.5 : 1; integers take less bytecode, and the scores are ratios.
 const TIER_WEIGHTS = [
-  {tier: 'base', weight: 2},
-  {tier: 'heart', weight: 1.5},
-  {tier: 'top', weight: 1},
+  {tier: 'base', weight: 4},
+  {tier: 'heart', weight: 3},
+  {tier: 'top', weight: 2},
 ];
 
 // An index holds positions in one array of perfumes, so that array is its key.
