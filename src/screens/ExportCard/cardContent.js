@@ -3,13 +3,13 @@ import {
   getPerfumeBrand,
   getPerfumesByPerfumer,
 } from '../../catalog/lookups';
+import {PYRAMID_TIERS} from '../../domain/customPerfume';
 import {createI18n} from '../../i18n/createI18n';
 import {createLocalizer, joinFacts} from '../../i18n/createLocalizer';
 
 // No catalog tier is longer, so this shortens only a user's own perfume.
 const MAXIMUM_NOTES_PER_TIER = 12;
 const MAXIMUM_BOTTLE_COUNT = 3;
-const TIERS = ['top', 'heart', 'base'];
 
 const i18n = createI18n('en');
 const ENGLISH = createLocalizer(i18n.getFixedT('en'), 'en');
@@ -32,7 +32,7 @@ function listNames(records, omittedCount = 0) {
 }
 
 function createTierSections(catalog, {pyramid}) {
-  return TIERS.flatMap(tier => {
+  return PYRAMID_TIERS.flatMap(tier => {
     const notes = pyramid[tier]
       .map(noteId => catalog.notesById.get(noteId))
       .filter(Boolean);
