@@ -25,7 +25,14 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     ...createProjects('flows', 'e2e/flows'),
-    ...createProjects('screenshots', 'e2e/screenshots'),
+    ...createProjects('screenshots', 'e2e/screenshots', /cardImages/),
+    // A card is the same image in both languages, so one project renders them all.
+    {
+      name: 'screenshots-cards',
+      testDir: 'e2e/screenshots',
+      testMatch: /cardImages/,
+      use: {language: 'en', locale: LOCALES.en},
+    },
     ...createProjects('accessibility', 'e2e/screenshots', /cardImages/),
   ],
   use: {

@@ -97,13 +97,6 @@ async function saveSubjects({app, page}, subjects) {
   }
 }
 
-test.beforeEach(() => {
-  test.skip(
-    test.info().project.name !== 'screenshots-en',
-    'A card is the same image in every project.',
-  );
-});
-
 test('each subject in each size', async ({app, page}) => {
   await app.startFresh();
   await saveSubjects({app, page}, TYPICAL_SUBJECTS);
