@@ -27,6 +27,17 @@
       textarea:focus {
         outline: none;
       }
+      /* As on the phone, a hidden tab or screen keeps its layout and is not drawn. Without a layout, a list renders all its rows. */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: auto !important;
+      }
+      /* The slider has no width until it has measured its container, one frame late. */
+      [role='slider'] {
+        min-width: 100%;
+      }
       /* The slider's web build applies `inverted` to touches only, not to its track. */
       [dir='rtl'] [role='slider'] {
         direction: rtl;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import IMAGE_LOADERS from '../generated/images';
 import BottleGlyph from './BottleGlyph';
@@ -41,4 +41,4 @@ const styles = StyleSheet.create({
   placeholder: {alignItems: 'center', justifyContent: 'center'},
 });
 
-export default CatalogImage;
+export default memo(CatalogImage);

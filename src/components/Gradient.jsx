@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
@@ -41,4 +41,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Gradient;
+export default memo(Gradient);

@@ -1,8 +1,14 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../context/LanguageContext';
 import {useTheme} from '../context/ThemeContext';
 
 const STROKE_WIDTH = 1.75;
+
+function MirroredView(viewProps) {
+  const {isRtl} = useLanguage();
+  return <View style={isRtl && styles.mirrored} {...viewProps} />;
+}
 
 /** glyph is a Lucide icon; color is a theme color name or a color value. */
 function Icon({
@@ -13,18 +19,18 @@ function Icon({
   isFilled = false,
 }) {
   const {colors} = useTheme();
-  const {isRtl} = useLanguage();
   const colorValue = colors[color] ?? color;
+  const Container = isDirectional ? MirroredView : View;
 
   return (
-    <View aria-hidden style={isDirectional && isRtl && styles.mirrored}>
+    <Container aria-hidden>
       <Glyph
         size={size}
         color={colorValue}
         fill={isFilled ? colorValue : 'none'}
         strokeWidth={STROKE_WIDTH}
       />
-    </View>
+    </Container>
   );
 }
 
@@ -32,4 +38,4 @@ const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
 });
 
-export default Icon;
+export default memo(Icon);

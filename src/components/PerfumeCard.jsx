@@ -10,6 +10,8 @@ import Touchable from './Touchable';
 import TriggerBadge from './TriggerBadge';
 
 const CARD_WIDTH = 140;
+/** The cards that a rail shows on the widest phone. */
+export const VISIBLE_CARD_COUNT = 3;
 
 function PerfumeCard({perfume, ribbonTitle, children}) {
   const {name, brandName} = usePerfumeText(perfume);

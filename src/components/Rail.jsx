@@ -4,10 +4,8 @@ import {useLanguage} from '../context/LanguageContext';
 import {SCREEN_MARGIN, spacing} from '../theme/metrics';
 import Deferred from './Deferred';
 
-const VISIBLE_ITEM_COUNT = 5;
-
-/** A short horizontal list that runs to the screen's edges. */
-function Rail({gap = 'md', children}) {
+/** A short horizontal list that runs to the screen's edges. The items after the first visibleCount mount in a background render. */
+function Rail({gap = 'md', visibleCount = 5, children}) {
   const {direction} = useLanguage();
   const items = Children.toArray(children);
 
@@ -20,8 +18,8 @@ function Rail({gap = 'md', children}) {
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={[styles.content, {gap: spacing[gap]}]}>
-      {items.slice(0, VISIBLE_ITEM_COUNT)}
-      <Deferred>{items.slice(VISIBLE_ITEM_COUNT)}</Deferred>
+      {items.slice(0, visibleCount)}
+      <Deferred>{items.slice(visibleCount)}</Deferred>
     </ScrollView>
   );
 }

@@ -1,10 +1,13 @@
-import {createContext, useContext, useMemo, useState} from 'react';
+import {createContext, use, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createI18n} from '../i18n/createI18n';
 import {createLocalizer} from '../i18n/createLocalizer';
 import {useSettings} from './SettingsContext';
 
-export const LanguageContext = createContext(null);
+const AppLanguageContext = createContext(null);
+
+// A separate context, because React re-renders the readers of a changed context even below a nested provider of it.
+export const ScreenLanguageContext = createContext(null);
 
 export function LanguageProvider({children}) {
   const {language} = useSettings();
@@ -12,10 +15,10 @@ export function LanguageProvider({children}) {
   const {t} = useTranslation('translation', {i18n, lng: language});
   const localizer = useMemo(() => createLocalizer(t, language), [t, language]);
 
-  return <LanguageContext value={localizer}>{children}</LanguageContext>;
+  return <AppLanguageContext value={localizer}>{children}</AppLanguageContext>;
 }
 
-/** Returns the result of createLocalizer for the app language. */
+/** Returns the result of createLocalizer for the screen's language, or outside a screen for the app's. */
 export function useLanguage() {
-  return useContext(LanguageContext);
+  return use(ScreenLanguageContext) ?? use(AppLanguageContext);
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
-import {LanguageContext, useLanguage} from '../context/LanguageContext';
+import {ScreenLanguageContext, useLanguage} from '../context/LanguageContext';
 
 /** Gives the visible screen a new language at once, and a hidden screen in a background render. */
 function FocusedLanguage({children}) {
@@ -9,9 +9,9 @@ function FocusedLanguage({children}) {
   const deferredLocalizer = useDeferredValue(localizer);
 
   return (
-    <LanguageContext value={isFocused ? localizer : deferredLocalizer}>
+    <ScreenLanguageContext value={isFocused ? localizer : deferredLocalizer}>
       {children}
-    </LanguageContext>
+    </ScreenLanguageContext>
   );
 }
 

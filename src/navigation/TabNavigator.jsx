@@ -6,17 +6,33 @@ import HomeScreen from '../screens/Home/HomeScreen';
 import MoreScreen from '../screens/More/MoreScreen';
 import WearLogScreen from '../screens/WearLog/WearLogScreen';
 import FocusedLanguage from './FocusedLanguage';
+import PreloadedTab from './PreloadedTab';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-const SCREEN_OPTIONS = {headerShown: false};
+const TAB_ROUTES = {
+  Home: HomeScreen,
+  Encyclopedia: EncyclopediaScreen,
+  Collection: CollectionScreen,
+  Log: WearLogScreen,
+  Budget: BudgetScreen,
+  More: MoreScreen,
+};
+const SCREEN_OPTIONS = {headerShown: false, lazy: false};
+// The tabs mount one by one, which leaves the JavaScript thread free for input in between.
+const PRELOAD_INTERVAL = 400;
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
-const renderScreenLayout = ({children}) => (
-  <FocusedLanguage>{children}</FocusedLanguage>
-);
+function renderScreenLayout({route, children}) {
+  const tabIndex = Object.keys(TAB_ROUTES).indexOf(route.name);
+  return (
+    <PreloadedTab delay={tabIndex * PRELOAD_INTERVAL}>
+      <FocusedLanguage>{children}</FocusedLanguage>
+    </PreloadedTab>
+  );
+}
 
 function TabNavigator() {
   return (
@@ -24,12 +40,9 @@ function TabNavigator() {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
       tabBar={renderTabBar}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Encyclopedia" component={EncyclopediaScreen} />
-      <Tab.Screen name="Collection" component={CollectionScreen} />
-      <Tab.Screen name="Log" component={WearLogScreen} />
-      <Tab.Screen name="Budget" component={BudgetScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      {Object.entries(TAB_ROUTES).map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -10,7 +10,7 @@ import Deferred from '../../components/Deferred';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import NoteTile from '../../components/NoteTile';
-import PerfumeCard from '../../components/PerfumeCard';
+import PerfumeCard, {VISIBLE_CARD_COUNT} from '../../components/PerfumeCard';
 import Rail from '../../components/Rail';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
@@ -58,7 +58,8 @@ function Landing({onSelectFamily}) {
       <Section
         title={t('search.landing.awardWinners')}
         onSeeAll={() => navigation.navigate('AwardWinners')}>
-        <Rail>
+        <Rail visibleCount={VISIBLE_CARD_COUNT}>
+          {' '}
           {getAwardWinners(catalog)
             .slice(0, AWARD_WINNER_COUNT)
             .map(perfume => (

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {getRecentPerfumes} from '../../catalog/lookups';
-import PerfumeCard from '../../components/PerfumeCard';
+import PerfumeCard, {VISIBLE_CARD_COUNT} from '../../components/PerfumeCard';
 import Rail from '../../components/Rail';
 import Section from '../../components/Section';
 import {useCatalog} from '../../context/CatalogContext';
@@ -22,7 +22,7 @@ function RecentReleasesRail() {
     <Section
       title={t('more.routes.RecentReleases')}
       onSeeAll={() => navigation.navigate('RecentReleases')}>
-      <Rail>
+      <Rail visibleCount={VISIBLE_CARD_COUNT}>
         {perfumes.map(perfume => (
           <PerfumeCard
             key={perfume.id}

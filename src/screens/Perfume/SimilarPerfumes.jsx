@@ -3,7 +3,7 @@ import {getHeadacheRisk} from '../../catalog/headacheRisk';
 import {findSimilarPerfumes} from '../../catalog/similarity';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
-import PerfumeCard from '../../components/PerfumeCard';
+import PerfumeCard, {VISIBLE_CARD_COUNT} from '../../components/PerfumeCard';
 import Rail from '../../components/Rail';
 import RiskBadge from '../../components/RiskBadge';
 import Section from '../../components/Section';
@@ -21,7 +21,7 @@ function SimilarPerfumes({perfume}) {
   return (
     <Section title={t('perfume.similar')}>
       {matches.length > 0 ? (
-        <Rail>
+        <Rail visibleCount={VISIBLE_CARD_COUNT}>
           {matches.map(match => (
             <PerfumeCard
               key={match.perfume.id}
