@@ -7,6 +7,7 @@ import {
 } from '../domain/collection';
 import {CURRENCIES} from '../domain/currencies';
 import {PERFUME_FORMS, PYRAMID_TIERS} from '../domain/customPerfume';
+import {isValidDate} from '../domain/dates';
 import {MEDALS} from '../domain/medals';
 import {MEDITATION_MINUTES_RANGE} from '../domain/meditation';
 import {MAXIMUM_AMOUNT} from '../domain/money';
@@ -26,7 +27,6 @@ const MAXIMUM_MINOR_UNITS = MAXIMUM_AMOUNT * 1000;
 const MAXIMUM_SLEEP_MILLISECONDS = MAXIMUM_SLEEP_HOURS * 60 * 60 * 1000;
 // A joined emoji, such as a family, has up to 10 code points.
 const MAXIMUM_EMOJI_LENGTH = 10;
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 // A rule is a function that returns whether a JSON value is valid.
@@ -46,11 +46,7 @@ const isText = value => isString(value) && value !== '';
 const isColor = value => isString(value) && /^#[0-9a-f]{6}$/i.test(value);
 const isRating = value =>
   allowPositive(MAXIMUM_RATING)(value) && value % RATING_STEP === 0;
-// Date rolls 30 February over to March, which changes the day of the month.
-const isDate = value =>
-  isString(value) &&
-  DATE_PATTERN.test(value) &&
-  new Date(value).getUTCDate() === Number(value.slice(-2));
+const isDate = value => isString(value) && isValidDate(value);
 export const isTimestamp = value =>
   isString(value) &&
   isDate(value.slice(0, 10)) &&

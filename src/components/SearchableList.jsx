@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLanguage} from '../context/LanguageContext';
 import {SCREEN_MARGIN, spacing} from '../theme/metrics';
@@ -7,16 +7,31 @@ import AppList from './AppList';
 import EmptyState from './EmptyState';
 import SearchField from './SearchField';
 
-/** A search field above the records that findRecords(text) returns. text is trimmed. */
-function SearchableList({
-  placeholder,
-  findRecords,
-  renderRecord,
-  renderHeader,
-}) {
+const Matches = memo(({text, findRecords, renderRecord, renderHeader}) => {
   const {t} = useLanguage();
+
+  return (
+    <AppList
+      resetKey={text}
+      data={findRecords(text)}
+      renderItem={({item}) => renderRecord(item)}
+      ListHeaderComponent={renderHeader?.(text)}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('common.noMatches')}
+          message={t('common.noMatchesHint')}
+        />
+      }
+    />
+  );
+});
+
+/** A search field above the records that findRecords(text) returns. text is trimmed. */
+function SearchableList({placeholder, ...matchProps}) {
   const [typedText, setTypedText] = useState('');
-  const text = typedText.trim();
+  // The field echoes a keystroke first; the matches follow in an interruptible render.
+  const text = useDeferredValue(typedText.trim());
 
   return (
     <>
@@ -26,19 +41,7 @@ function SearchableList({
         onChange={setTypedText}
         style={styles.field}
       />
-      <AppList
-        resetKey={text}
-        data={findRecords(text)}
-        renderItem={({item}) => renderRecord(item)}
-        ListHeaderComponent={renderHeader?.(text)}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
-      />
+      <Matches text={text} {...matchProps} />
     </>
   );
 }

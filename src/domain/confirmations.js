@@ -1,9 +1,7 @@
-import {countCharacters} from './text';
+import {cleanTypedText, countCharacters} from './text';
 
 export const MINIMUM_PASSWORD_LENGTH = 8;
 
-// Keyboards and pasted text add spaces and invisible direction marks.
-const PADDING = /^[\s\u061C\u200E\u200F]+|[\s\u061C\u200E\u200F]+$/g;
 const DELETION_WORDS = ['DELETE', 'حذف'];
 
 /** Passwords are compared in NFC, as the key derivation reads them, and are never trimmed. */
@@ -30,8 +28,6 @@ export function validateExistingPassword({password}) {
 
 /** Accepts the word of either language, in any case. */
 export function validateDeletionWord({word}) {
-  const isMatch = DELETION_WORDS.includes(
-    word.replace(PADDING, '').toUpperCase(),
-  );
+  const isMatch = DELETION_WORDS.includes(cleanTypedText(word).toUpperCase());
   return {word: isMatch ? undefined : {key: 'settings.deleteAll.wrongWord'}};
 }

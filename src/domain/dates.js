@@ -3,6 +3,7 @@ import moment from 'moment';
 // A date is a local calendar day as 'YYYY-MM-DD', and a month is 'YYYY-MM'.
 // Arithmetic runs in UTC, where every day has 24 hours.
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MONTH_FORMAT = 'YYYY-MM';
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
@@ -11,8 +12,12 @@ export function getLocalDate(instant) {
   return moment(instant).format(DATE_FORMAT);
 }
 
+/** Date rolls 30 February over to March, which changes the day. moment is too slow for every row of a backup. */
 export function isValidDate(date) {
-  return moment.utc(date, DATE_FORMAT, true).isValid();
+  return (
+    DATE_PATTERN.test(date) &&
+    new Date(date).getUTCDate() === Number(date.slice(-2))
+  );
 }
 
 export function addDays(date, dayCount) {

@@ -1,14 +1,12 @@
 import {CURRENCIES, getDecimalCount} from './currencies';
 import {isCurrencyLabel} from './currencyLabels';
-import {toAsciiDigits} from './digits';
-import {formatNumber} from './numbers';
+
+import {cleanNumericText, formatNumber} from './numbers';
 
 /** In major units of any currency. */
 export const MAXIMUM_AMOUNT = 1000000;
 
 const MAXIMUM_TEXT_LENGTH = 48;
-// Zero-width characters and direction marks, which keyboards and pasted text add.
-const INVISIBLE_CHARACTERS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 // Letters with their abbreviation periods, and currency signs.
 const LABEL = '(?:\\p{L}\\.?|[\\p{M}\\p{Sc}\\u20A0-\\u20CF ])*';
 const AMOUNT_PATTERN = new RegExp(
@@ -24,12 +22,10 @@ const SINGLE_COMMA_GROUP_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const SINGLE_PERIOD_PATTERN = /^\d*\.\d*$/;
 
 function normalizeAmountText(text) {
-  return toAsciiDigits(text.normalize('NFKC'))
-    .replace(INVISIBLE_CHARACTERS, '')
+  return cleanNumericText(text.normalize('NFKC'))
     .replace(/،/g, ',')
     .replace(/’/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/\s+/g, ' ');
 }
 
 function isIntegerText(text) {

@@ -1,11 +1,9 @@
 import {toAsciiDigits} from './digits';
+import {cleanTypedText} from './text';
 
-// Keyboards and pasted text add spaces and invisible direction marks.
-const OUTER_PADDING = /^[\s\u061C\u200E\u200F]+|[\s\u061C\u200E\u200F]+$/g;
-
-/** Returns text with ASCII digits and without surrounding spaces or direction marks. */
+/** Returns text with ASCII digits and without invisible characters and surrounding spaces. */
 export function cleanNumericText(text) {
-  return toAsciiDigits(text.trim()).replace(OUTER_PADDING, '');
+  return toAsciiDigits(cleanTypedText(text));
 }
 
 /** Formats a number with Latin digits and comma grouping, on any device locale. */

@@ -1,21 +1,32 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigationState} from '@react-navigation/native';
 import {startTransition, useEffect, useState} from 'react';
 
-/** Mounts children in a background render after delay milliseconds, or at once if the tab is focused earlier. */
-function PreloadedTab({delay, children}) {
+/**
+ * Mounts children when the tab is focused, or in a background render once Home
+ * has been visible for delay milliseconds. Home has no text field for that render to slow down.
+ */
+function PreloadedTab({delay, areTabsVisible, children}) {
   const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(isFocused);
+  const isHomeSelected = useNavigationState(
+    ({routes, index}) => routes[index].name === 'Home',
+  );
+  const [isMounted, setIsMounted] = useState(false);
+  const shouldPreload = !isMounted && isHomeSelected && areTabsVisible;
+
   if (isFocused && !isMounted) {
     setIsMounted(true);
   }
 
   useEffect(() => {
+    if (!shouldPreload) {
+      return undefined;
+    }
     const timer = setTimeout(
       () => startTransition(() => setIsMounted(true)),
       delay,
     );
     return () => clearTimeout(timer);
-  }, [delay]);
+  }, [shouldPreload, delay]);
 
   return isMounted ? children : null;
 }

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import BudgetScreen from '../screens/Budget/BudgetScreen';
 import CollectionScreen from '../screens/Collection/CollectionScreen';
 import EncyclopediaScreen from '../screens/Encyclopedia/EncyclopediaScreen';
@@ -19,22 +20,24 @@ const TAB_ROUTES = {
   Budget: BudgetScreen,
   More: MoreScreen,
 };
+const TAB_NAMES = Object.keys(TAB_ROUTES);
 const SCREEN_OPTIONS = {headerShown: false, lazy: false};
 // The tabs mount one by one, which leaves the JavaScript thread free for input in between.
-const PRELOAD_INTERVAL = 400;
+const PRELOAD_INTERVAL = 500;
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
-function renderScreenLayout({route, children}) {
-  const tabIndex = Object.keys(TAB_ROUTES).indexOf(route.name);
-  return (
-    <PreloadedTab delay={tabIndex * PRELOAD_INTERVAL}>
+function TabNavigator() {
+  const isFocused = useIsFocused();
+
+  const renderScreenLayout = ({route, children}) => (
+    <PreloadedTab
+      delay={TAB_NAMES.indexOf(route.name) * PRELOAD_INTERVAL}
+      areTabsVisible={isFocused}>
       <FocusedLanguage>{children}</FocusedLanguage>
     </PreloadedTab>
   );
-}
 
-function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={SCREEN_OPTIONS}

@@ -52,7 +52,7 @@ function BrandScreen({route}) {
       </Column>
       <FactList facts={facts} />
       <AppText variant="paragraph">{localize(brand, 'bio')}</AppText>
-      {awardNote && <Notice tone="warning" icon={Trophy} text={awardNote} />}
+      {awardNote && <Notice tone="warning" icon={Trophy} title={awardNote} />}
       {timeline.length + stories.length > 0 && (
         <View>
           {timeline.length > 0 && (

@@ -39,7 +39,7 @@ function HeadachePanel({perfume}) {
         <Notice
           tone="danger"
           icon={ShieldAlert}
-          text={t('perfume.containsTriggers', {
+          title={t('perfume.containsTriggers', {
             notes: joinList(triggerNotes.map(note => localize(note))),
           })}
         />

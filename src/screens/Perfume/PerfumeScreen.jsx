@@ -55,7 +55,7 @@ function PerfumeScreen({navigation, route}) {
         <Column isInset gap="lg">
           <PerfumeSummary perfume={perfume} />
           {perfume.awards.length > 0 && (
-            <Notice tone="warning" icon={Trophy} text={awardsText} />
+            <Notice tone="warning" icon={Trophy} title={awardsText} />
           )}
         </Column>
         <Deferred>

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {BACKUP_STAGES, createBackup} from '../../backup/createBackup';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import FormScreen from '../../components/FormScreen';
+import Notice from '../../components/Notice';
 import {useDatabase} from '../../context/DatabaseContext';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
@@ -15,7 +16,6 @@ import {
 import {getLocalDate} from '../../domain/dates';
 import BackupProgressDialog from './BackupProgressDialog';
 import FailureNotice from './FailureNotice';
-import Callout from './Callout';
 import PasswordField from './PasswordField';
 import StepHeading from './StepHeading';
 import {useTask} from './useTask';
@@ -72,7 +72,7 @@ function BackupForm({onCreated}) {
         onSubmitEditing={form.submit}
         {...form.getFieldProps('repeatedPassword')}
       />
-      <Callout
+      <Notice
         tone="warning"
         icon={KeyRound}
         title={t('settings.password.warningTitle')}

@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import QueryView from '../../components/QueryView';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
 import {useDeviceQuery} from '../../hooks/useQuery';
 import {countAllRows} from '../../queries/allTables';
 import DataSummary from './DataSummary';
-import Callout from './Callout';
 import StepHeading from './StepHeading';
 import StepScreen from './StepScreen';
 import {useLastBackupText} from './useLastBackupText';
@@ -50,7 +50,7 @@ function DeleteAllScreen({navigation}) {
           />
         )}
       </QueryView>
-      <Callout
+      <Notice
         tone="warning"
         title={lastBackupText}
         message={t('settings.deleteAll.backupMessage')}

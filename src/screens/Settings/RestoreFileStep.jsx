@@ -2,10 +2,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {pickBackupFile} from '../../backup/openBackup';
 import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import {useLanguage} from '../../context/LanguageContext';
 import {useServices} from '../../context/ServicesContext';
 import FailureNotice from './FailureNotice';
-import Callout from './Callout';
 import StepHeading from './StepHeading';
 import StepScreen from './StepScreen';
 import {useTask} from './useTask';
@@ -34,7 +34,7 @@ function RestoreFileStep({onPicked}) {
         message={t('settings.restore.fileMessage')}
       />
       <FailureNotice error={picking.error} kind="read" />
-      <Callout
+      <Notice
         tone="accent"
         title={t('settings.restore.noFileTitle')}
         message={t('settings.restore.noFileMessage')}

@@ -2,12 +2,12 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import {useState} from 'react';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import Notice from '../../components/Notice';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
 import {getLocalDate} from '../../domain/dates';
 import DataSummary from './DataSummary';
 import FailureNotice from './FailureNotice';
-import Callout from './Callout';
 import StepHeading from './StepHeading';
 import StepScreen from './StepScreen';
 import {useRestore} from './useRestore';
@@ -52,7 +52,7 @@ function RestoreSummaryStep({payload: {createdAt, tables}}) {
         getRowCount={tableName => tables[tableName].length}
       />
       {isReplacing && (
-        <Callout
+        <Notice
           tone="warning"
           title={t('settings.restore.warningTitle')}
           message={t('settings.restore.warningMessage')}

@@ -8,6 +8,7 @@ import Column from '../../components/Column';
 import Header from '../../components/Header';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
 import OptionRow from '../../components/OptionRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -16,7 +17,6 @@ import {useLanguage} from '../../context/LanguageContext';
 import {useSaveSetting} from '../../hooks/useSaveSetting';
 import {LANGUAGES} from '../../i18n/createLocalizer';
 import DeleteProfileDialog from './DeleteProfileDialog';
-import Callout from './Callout';
 import ProfileCard from './ProfileCard';
 import {useLastBackupText} from './useLastBackupText';
 
@@ -50,7 +50,7 @@ function SettingsScreen({navigation}) {
         </Section>
         <Section title={t('settings.sections.backup')}>
           <Column isInset>
-            <Callout
+            <Notice
               tone="accent"
               icon={Smartphone}
               title={t('settings.newPhone.title')}
