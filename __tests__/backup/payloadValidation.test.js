@@ -49,7 +49,6 @@ test.each([
     'bottleId',
     'retired-bottle',
   ],
-  ['a day after today', 'wearEntries', 'date', '2999-01-01'],
   ['a leap day', 'waterLogs', 'date', '2024-02-29'],
   ['a name of 30 emoji', 'profiles', 'name', '🌹'.repeat(30)],
   [
@@ -61,6 +60,16 @@ test.each([
   ['a size of 0.01 ml', 'collectionItems', 'sizeMl', 0.01],
 ])('accepts %s', (_name, tableName, columnName, value) => {
   expect(findViolationWithValue(tableName, columnName, value)).toBeUndefined();
+});
+
+test('accepts a wear entry dated after today', () => {
+  const violation = findViolationAfter(({wearEntries, wearEntryPerfumes}) =>
+    [...wearEntries, ...wearEntryPerfumes].forEach(
+      row => (row.date = '2999-01-01'),
+    ),
+  );
+
+  expect(violation).toBeUndefined();
 });
 
 test('accepts a profile without any other row', () => {
@@ -241,4 +250,10 @@ test('refuses a custom perfume that takes a catalog id', () => {
   );
 
   expect(violation).toMatch('is a catalog id');
+});
+
+test("refuses a worn perfume whose date differs from its entry's", () => {
+  expect(
+    findViolationWithValue('wearEntryPerfumes', 'date', '2020-01-01'),
+  ).toMatch("differs from its entry's");
 });

@@ -26,11 +26,25 @@ test('counts wears and moods within the period', async () => {
     await getPeriodWears(database, PROFILE_ID, '2027-01-01', TODAY),
   ).toMatchObject({
     dayCount: 3,
-    perfumeWears: [
+    mostWorn: [
       {perfumeId: SHALIMAR, wearCount: 3, happy: 2, calm: 1},
       {perfumeId: SAUVAGE, wearCount: 1},
     ],
   });
+});
+
+test('ranks the more recently worn of two equally worn perfumes first', async () => {
+  await saveTestEntries(database, [0]);
+  await saveTestEntries(database, [2], {perfumeIds: [SAUVAGE]});
+
+  const {perfumeWears} = await getPeriodWears(
+    database,
+    PROFILE_ID,
+    '2027-01-01',
+    TODAY,
+  );
+
+  expect(perfumeWears.map(row => row.perfumeId)).toEqual([SHALIMAR, SAUVAGE]);
 });
 
 test('lists a perfume that was never worn before a worn one', async () => {
@@ -64,6 +78,18 @@ test('counts a purchase that only an item links', async () => {
 
   expect(await listPerfumeCosts(database, PROFILE_ID)).toMatchObject([
     {perfumeId: SHALIMAR},
+  ]);
+});
+
+test('ranks the cost of a perfume that is worn less than five without a purchase', async () => {
+  await saveTestEntries(database, [0, 1], {
+    perfumeIds: ['a', 'b', 'c', 'd', 'e'],
+  });
+  await saveTestEntries(database, [2]);
+  await saveTestPurchase(database, {perfumeId: SHALIMAR});
+
+  expect(await listPerfumeCosts(database, PROFILE_ID)).toMatchObject([
+    {perfumeId: SHALIMAR, wearCount: 1},
   ]);
 });
 

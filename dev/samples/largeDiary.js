@@ -9,9 +9,9 @@ import {replaceAllTables, TABLE_NAMES} from '../../src/queries/allTables';
 import {PROFILE_COLORS} from '../../src/theme/colors';
 
 const PROFILE_COUNT = 5;
-const DAY_COUNT = 3650;
-const ITEM_COUNT = 500;
-const PURCHASE_COUNT = 2000;
+const DAYS_PER_YEAR = 365;
+const ITEMS_PER_YEAR = 50;
+const PURCHASES_PER_ITEM = 4;
 const CUSTOM_PERFUME_COUNT = 20;
 const TRIGGER_COUNT = 5;
 const DEFAULT_END_DATE = '2027-01-10';
@@ -65,9 +65,10 @@ function generateCustomPerfumes({random, catalog, dates}) {
 }
 
 function generateCollection({random, dates, perfumeIds}) {
-  const purchases = Array.from({length: PURCHASE_COUNT}, (_, index) => {
+  const purchaseCount = perfumeIds.length * PURCHASES_PER_ITEM;
+  const purchases = Array.from({length: purchaseCount}, (_, index) => {
     const date =
-      dates[Math.floor(((index + 1) * DAY_COUNT) / PURCHASE_COUNT) - 1];
+      dates[Math.floor(((index + 1) * dates.length) / purchaseCount) - 1];
     const isLinked = index % 2 === 0;
     return {
       id: random.createId(),
@@ -79,13 +80,13 @@ function generateCollection({random, dates, perfumeIds}) {
         isLinked ? ['perfume', 'sample'] : ['accessory', 'other'],
       ),
       perfumeId: isLinked
-        ? perfumeIds[Math.floor((index * ITEM_COUNT) / PURCHASE_COUNT)]
+        ? perfumeIds[Math.floor(index / PURCHASES_PER_ITEM)]
         : null,
       createdAt: getTimestamp(date),
     };
   });
   const collectionItems = perfumeIds.map((perfumeId, index) => {
-    const purchase = purchases[(index * PURCHASE_COUNT) / ITEM_COUNT];
+    const purchase = purchases[index * PURCHASES_PER_ITEM];
     const kind = index % 2 === 0 ? 'owned' : random.pick(COLLECTION_KINDS);
     return {
       id: random.createId(),
@@ -114,12 +115,17 @@ function generateWearLog({random, dates, perfumeIds}) {
       hadHeadache: Number(index % 25 === 0),
     };
   });
-  const wearEntryPerfumes = wearEntries.flatMap(({id}, index) => {
-    const start = random.getInteger(ITEM_COUNT - 1);
+  const wearEntryPerfumes = wearEntries.flatMap(({id, date}, index) => {
+    const start = random.getInteger(perfumeIds.length - 1);
     const perfumeCount = index % 5 === 0 ? 2 : 1;
     return perfumeIds
       .slice(start, start + perfumeCount)
-      .map((perfumeId, position) => ({wearEntryId: id, perfumeId, position}));
+      .map((perfumeId, position) => ({
+        wearEntryId: id,
+        date,
+        perfumeId,
+        position,
+      }));
   });
   const medals = MEDALS.map(({code, target}) => ({
     id: random.createId(),
@@ -198,16 +204,18 @@ function createProfileRow({random, dates}, profileIndex) {
 }
 
 /**
- * Returns the tables of a backup: "Profile 1" to "Profile 5", each with ten years
- * of rows that end on endDate. The same endDate and catalog give the same rows.
+ * Returns the tables of a backup: "Profile 1" to "Profile 5", each with yearCount years
+ * of rows that end on endDate. The same arguments and catalog give the same rows.
  */
-export function generateLargeDiary(endDate = DEFAULT_END_DATE) {
+export function generateLargeDiary(endDate = DEFAULT_END_DATE, yearCount = 10) {
   const catalog = loadCatalog();
   const context = {
     catalog,
     random: createRandom(),
-    dates: listDatesEndingOn(endDate, DAY_COUNT),
-    perfumeIds: catalog.perfumes.slice(0, ITEM_COUNT).map(({id}) => id),
+    dates: listDatesEndingOn(endDate, yearCount * DAYS_PER_YEAR),
+    perfumeIds: catalog.perfumes
+      .slice(0, yearCount * ITEMS_PER_YEAR)
+      .map(({id}) => id),
   };
   const tables = Object.fromEntries(
     TABLE_NAMES.map(tableName => [tableName, []]),
@@ -232,8 +240,8 @@ export function generateLargeDiary(endDate = DEFAULT_END_DATE) {
 }
 
 /** Replaces the rows of a migrated database with the large diary, and resolves to its tables. */
-export async function insertLargeDiary(database, endDate) {
-  const tables = generateLargeDiary(endDate);
+export async function insertLargeDiary(database, endDate, yearCount) {
+  const tables = generateLargeDiary(endDate, yearCount);
   await replaceAllTables(database, tables);
   return tables;
 }

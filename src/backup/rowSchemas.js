@@ -118,6 +118,7 @@ export const ROW_SCHEMAS = {
   ),
   wearEntryPerfumes: createRowSchema({
     wearEntryId: isText,
+    date: isDate,
     perfumeId: isText,
     position: isPosition,
   }),

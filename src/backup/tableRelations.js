@@ -100,6 +100,16 @@ function findEntryWithoutPerfume({wearEntries, wearEntryPerfumes}) {
   return entry && `wearEntries id "${entry.id}" has no wearEntryPerfumes row`;
 }
 
+function findMismatchedWearDate({wearEntries, wearEntryPerfumes}) {
+  const datesById = new Map(wearEntries.map(({id, date}) => [id, date]));
+  const index = wearEntryPerfumes.findIndex(
+    row => row.date !== datesById.get(row.wearEntryId),
+  );
+  return index >= 0
+    ? `wearEntryPerfumes.${index}.date differs from its entry's`
+    : undefined;
+}
+
 /** Every row of tables has already passed its row schema. */
 export function findRelationViolation(tables) {
   return (
@@ -107,6 +117,7 @@ export function findRelationViolation(tables) {
     findInvalidForeignKey(tables) ??
     findCatalogIdCollision(tables) ??
     findForeignCustomPerfume(tables) ??
-    findEntryWithoutPerfume(tables)
+    findEntryWithoutPerfume(tables) ??
+    findMismatchedWearDate(tables)
   );
 }

@@ -60,14 +60,16 @@ export const INITIAL_SCHEMA = [
     UNIQUE (profileId, date)
   ) STRICT`,
 
+  // date repeats the entry's, so that wear statistics read one index and look up no entry.
   `CREATE TABLE wearEntryPerfumes (
     ${PROFILE_ID},
     wearEntryId TEXT NOT NULL REFERENCES wearEntries (id) ON DELETE CASCADE,
+    ${DATE},
     perfumeId TEXT NOT NULL,
     position INTEGER NOT NULL,
     PRIMARY KEY (wearEntryId, perfumeId)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX wearEntryPerfumesByPerfume ON wearEntryPerfumes (profileId, perfumeId)',
+  'CREATE INDEX wearEntryPerfumesByPerfume ON wearEntryPerfumes (profileId, perfumeId, date)',
 
   `CREATE TABLE medals (
     ${ROW_KEYS},

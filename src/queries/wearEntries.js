@@ -66,6 +66,7 @@ export function saveWearEntry(database, profileId, entry, timestamp) {
       buildInsertCommand('wearEntryPerfumes', {
         profileId,
         wearEntryId: entry.id,
+        date: entry.date,
         perfumeId,
         position,
       }),

@@ -8,7 +8,7 @@ import Section from '../../components/Section';
 import {useCatalog} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
 import {useOpenPerfume} from '../../hooks/useOpenPerfume';
-import {RANKING_LENGTH} from './RankingChart';
+import {RANKING_LENGTH} from '../../queries/insights';
 
 /** The first rows of a query over the whole diary. getRows(data) returns {perfumeId, subtitle, trailing} rows. */
 function PerfumeRanking({title, emptyText, query, getRows}) {

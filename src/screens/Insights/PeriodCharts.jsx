@@ -18,7 +18,7 @@ import {usePushScreen} from '../../hooks/usePushScreen';
 import {useQuery} from '../../hooks/useQuery';
 import {getPeriodWears} from '../../queries/insights';
 import MoodsByPerfume from './MoodsByPerfume';
-import RankingChart, {RANKING_LENGTH} from './RankingChart';
+import RankingChart from './RankingChart';
 
 function Statistic({label, value}) {
   return (
@@ -38,15 +38,16 @@ function PeriodCharts({startDate, endDate}) {
   const pushScreen = usePushScreen();
   const wearsQuery = useQuery(getPeriodWears, startDate, endDate);
 
-  function renderCharts({dayCount, perfumeWears}) {
+  function renderCharts({dayCount, perfumeWears, mostWorn}) {
     if (dayCount === 0) {
       return (
         <EmptyState icon={CalendarHeart} title={t('insights.emptyPeriod')} />
       );
     }
-    const mostWorn = perfumeWears
-      .slice(0, RANKING_LENGTH)
-      .map(row => ({...row, record: getPerfume(catalog, row.perfumeId)}));
+    const mostWornRows = mostWorn.map(row => ({
+      ...row,
+      record: getPerfume(catalog, row.perfumeId),
+    }));
     const {notes, families} = rankFavorites(catalog, perfumeWears);
 
     return (
@@ -62,7 +63,7 @@ function PeriodCharts({startDate, endDate}) {
         </Column>
         <RankingChart
           title={t('insights.mostWorn')}
-          rows={mostWorn}
+          rows={mostWornRows}
           renderImage={perfume => (
             <PerfumeImage perfume={perfume} width={44} height={52} />
           )}
@@ -75,7 +76,7 @@ function PeriodCharts({startDate, endDate}) {
           onPress={note => pushScreen('Note', {noteId: note.id})}
         />
         <RankingChart title={t('insights.favoriteFamilies')} rows={families} />
-        <MoodsByPerfume rows={mostWorn} />
+        <MoodsByPerfume rows={mostWornRows} />
       </>
     );
   }

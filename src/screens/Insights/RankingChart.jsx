@@ -6,9 +6,8 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import {useLanguage} from '../../context/LanguageContext';
+import {RANKING_LENGTH} from '../../queries/insights';
 import {spacing, TOUCH_TARGET} from '../../theme/metrics';
-
-export const RANKING_LENGTH = 5;
 
 /** Horizontal bars for rows of {record, wearCount}, most worn first. */
 function RankingChart({title, rows, renderImage, onPress}) {
