@@ -44,7 +44,12 @@ export default defineConfig({
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {
       executablePath: getChromiumPath(),
-      args: ['--disable-gpu', '--font-render-hinting=none'],
+      args: [
+        '--disable-gpu',
+        '--font-render-hinting=none',
+        // A test's page lives for seconds, too briefly for V8's optimizing compilers and a small young generation to pay off.
+        '--js-flags=--no-opt --no-maglev --liftoff-only --min-semi-space-size=32',
+      ],
     },
   },
   webServer: previewUrl

@@ -30,7 +30,7 @@ export async function buildReleaseBundle(platform) {
     ...['--platform', platform],
     ...['--dev', 'false'],
     ...['--minify', 'false'],
-    // Platforms build in parallel; more workers repeat Babel's warm-up and cost more CPU time.
+    // Each further worker repeats Babel's warm-up, and `npm test` already keeps the cores busy.
     ...['--max-workers', '1'],
     ...['--entry-file', path.resolve('index.js')],
     ...['--bundle-output', bundlePath],
