@@ -42,7 +42,7 @@ test('a swipe deletes an item and Undo brings it back', async ({app}) => {
   await app.openTab('Collection');
   const row = app.getRow(t('collection.notWorn'));
 
-  await app.swipe(row, app.isRtl ? 150 : -150);
+  await app.swipe(row, {x: app.isRtl ? 150 : -150});
   await app.getButton(t('common.delete')).click();
   await expect(app.getText(t('collection.empty'))).toBeVisible();
   await app.getButton(t('common.undo')).click();

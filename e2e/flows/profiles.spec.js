@@ -57,6 +57,15 @@ test('a collected and logged perfume survives a reload', async ({
   );
 });
 
+test('dragging a sheet down closes it', async ({app, page}) => {
+  await app.startFresh();
+  await app.openProfileSwitcher();
+
+  await app.swipe(app.getHeading(app.t('profiles.question')), {y: 130});
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the language toggle mirrors the layout', async ({app, page}) => {
   await app.startFresh();
   const getFirstTabX = async () =>

@@ -61,7 +61,7 @@ test('collection', async ({app, page, capture}) => {
   await app.openTab('Collection');
   const firstRow = app.getRow(t('collection.size', {size: 100}));
   await capture('collection');
-  await app.swipe(firstRow, app.isRtl ? 150 : -150);
+  await app.swipe(firstRow, {x: app.isRtl ? 150 : -150});
   await capture('collection-swipe');
   await app.getButton(t('common.delete')).click();
   await capture('collection-undo');
@@ -111,7 +111,7 @@ test('perfume', async ({app, page, capture}) => {
   await app.openPerfume(SHALIMAR);
   await capture('perfume');
   for (const slide of ['notes', 'house']) {
-    await app.swipe(page.getByTestId('carousel'), app.isRtl ? 240 : -240);
+    await app.swipe(page.getByTestId('carousel'), {x: app.isRtl ? 240 : -240});
     await expect(
       page.getByRole('img', {name: t(`perfume.slides.${slide}`)}),
     ).toBeVisible();

@@ -117,12 +117,12 @@ export function createAppDriver(page, language) {
       await app.save();
     },
 
-    /** Drags horizontally with real touch events, which gesture handlers need. */
-    async swipe(locator, distance) {
+    /** Drags by x across locator, or by y from its middle, with real touch events, which gesture handlers need. */
+    async swipe(locator, {x = 0, y = 0}) {
       const box = await locator.boundingBox();
       const session = await page.context().newCDPSession(page);
       const start = {
-        x: box.x + box.width / 2 - distance / 2,
+        x: box.x + box.width / 2 - x / 2,
         y: box.y + box.height / 2,
       };
       const stepCount = 10;
@@ -133,7 +133,12 @@ export function createAppDriver(page, language) {
           touchPoints:
             type === 'touchEnd'
               ? []
-              : [{x: start.x + (distance * step) / stepCount, y: start.y}],
+              : [
+                  {
+                    x: start.x + (x * step) / stepCount,
+                    y: start.y + (y * step) / stepCount,
+                  },
+                ],
           timestamp: startSeconds + step * 0.016,
         });
       await sendTouch('touchStart', 0);

@@ -21,7 +21,7 @@ export function useDeviceQuery(queryFunction, ...args) {
     let latestRunId = 0;
     let publishedJson = null;
 
-    async function refresh() {
+    async function refreshResult() {
       const runId = ++latestRunId;
       const outcome = await runQuery().then(
         data => ({data}),
@@ -34,8 +34,8 @@ export function useDeviceQuery(queryFunction, ...args) {
       }
     }
 
-    refresh();
-    const unsubscribe = subscribe(refresh);
+    refreshResult();
+    const unsubscribe = subscribe(refreshResult);
     return () => {
       latestRunId += 1;
       unsubscribe();

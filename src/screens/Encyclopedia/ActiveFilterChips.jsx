@@ -4,12 +4,13 @@ import DiscImage from '../../components/DiscImage';
 import {useCatalog} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
 import {toggleValue} from '../../domain/lists';
+import {NO_FILTERS} from './filters';
 
 function formatYearRange({yearFrom, yearTo}) {
   return yearFrom === yearTo ? String(yearFrom) : `${yearFrom}–${yearTo}`;
 }
 
-/** One chip per active filter; a tap removes it. */
+/** One chip per active filter, which a tap removes, and one that removes them all. */
 function ActiveFilterChips({filters, onUpdate}) {
   const {t, localize} = useLanguage();
   const {brandsById, familiesById, notesById} = useCatalog();
@@ -52,17 +53,27 @@ function ActiveFilterChips({filters, onUpdate}) {
     })),
   ].filter(Boolean);
 
-  return chips.map(({title, leading, removal}, index) => (
-    <Chip
-      key={index}
-      title={title}
-      label={t('common.remove', {name: title})}
-      leading={leading}
-      trailingIcon={X}
-      isSelected
-      onPress={() => onUpdate(removal)}
-    />
-  ));
+  return (
+    <>
+      {chips.map(({title, leading, removal}, index) => (
+        <Chip
+          key={index}
+          title={title}
+          label={t('common.remove', {name: title})}
+          leading={leading}
+          trailingIcon={X}
+          isSelected
+          onPress={() => onUpdate(removal)}
+        />
+      ))}
+      {chips.length > 1 && (
+        <Chip
+          title={t('search.clearAll')}
+          onPress={() => onUpdate(NO_FILTERS)}
+        />
+      )}
+    </>
+  );
 }
 
 export default ActiveFilterChips;
