@@ -10,7 +10,7 @@ import {
 const catalog = loadCatalog();
 const searchIndex = buildSearchIndex(catalog);
 
-function search(text) {
+function searchByText(text) {
   return searchPerfumes(searchIndex, {text});
 }
 
@@ -32,7 +32,7 @@ test.each([
   ['ysl libre', 'yves-saint-laurent-libre'],
   ['mfk br540', 'maison-francis-kurkdjian-baccarat-rouge-540'],
 ])('%p finds %s first', (text, expectedId) => {
-  expect(search(text)[0].id).toBe(expectedId);
+  expect(searchByText(text)[0].id).toBe(expectedId);
 });
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
 ])('%p finds every perfume of %s', (text, brandId) => {
   const brandPerfumes = searchPerfumes(searchIndex, {brandId});
   expect(brandPerfumes).not.toEqual([]);
-  expect(search(text)).toEqual(expect.arrayContaining(brandPerfumes));
+  expect(searchByText(text)).toEqual(expect.arrayContaining(brandPerfumes));
 });
 
 test('"agarwood" finds the oud note', () => {
@@ -57,7 +57,9 @@ test('"rose 2015" finds the perfumes of 2015 with rose', () => {
   const criteria = {noteIds: ['rose'], yearFrom: 2015, yearTo: 2015};
   const expectedPerfumes = searchPerfumes(searchIndex, criteria);
   expect(expectedPerfumes).not.toEqual([]);
-  expect(search('rose 2015')).toEqual(expect.arrayContaining(expectedPerfumes));
+  expect(searchByText('rose 2015')).toEqual(
+    expect.arrayContaining(expectedPerfumes),
+  );
 });
 
 test('the rose filter includes Taif rose, but not rosemary or tuberose', () => {
@@ -77,7 +79,7 @@ test('the rose filter includes Taif rose, but not rosemary or tuberose', () => {
 });
 
 test('"lataffa" has no results', () => {
-  expect(search('lataffa')).toEqual([]);
+  expect(searchByText('lataffa')).toEqual([]);
 });
 
 test('"lataffa" suggests Lattafa perfumes', () => {
@@ -91,7 +93,9 @@ test.each(['zzzzqqqq', 'qwxz vbnm', 'ضصثقفغ'])('%p suggests nothing', text
 
 test.each(['nameEn', 'nameAr'])('every %s is found in the top five', field => {
   const unfoundIds = catalog.perfumes
-    .filter(perfume => !search(perfume[field]).slice(0, 5).includes(perfume))
+    .filter(
+      perfume => !searchByText(perfume[field]).slice(0, 5).includes(perfume),
+    )
     .map(perfume => perfume.id);
   expect(unfoundIds).toEqual([]);
 });

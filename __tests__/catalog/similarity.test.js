@@ -71,13 +71,13 @@ function getWeight(perfume, rootId) {
 }
 
 function getExpectedScore(first, second) {
-  const sum = select =>
+  const sumWeights = select =>
     NOTES.reduce(
       (total, {id}) =>
         total + select(getWeight(first, id), getWeight(second, id)),
       0,
     );
-  return sum(Math.min) / sum(Math.max);
+  return sumWeights(Math.min) / sumWeights(Math.max);
 }
 
 test('agrees with the definition on random pyramids', () => {

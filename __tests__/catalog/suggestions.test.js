@@ -14,7 +14,7 @@ const searchIndex = buildSearchIndex(
   ]),
 );
 
-function suggest(text) {
+function getSuggestions(text) {
   return getIds(suggestPerfumes(searchIndex, text));
 }
 
@@ -37,15 +37,15 @@ test.each([
   ['a misspelled brand after a name', 'oud night لاطافا', 'lattafa-oud'],
   ['a misspelled note', 'bergamont', 'fahrenheit'],
 ])('bridges %s', (_, text, expectedId) => {
-  expect(suggest(text)[0]).toBe(expectedId);
+  expect(getSuggestions(text)[0]).toBe(expectedId);
 });
 
 test("suggests a misspelled brand's perfumes, most prominent first", () => {
-  expect(suggest('lataffa')).toEqual(['khamrah', 'lattafa-oud']);
+  expect(getSuggestions('lataffa')).toEqual(['khamrah', 'lattafa-oud']);
 });
 
 test.each(['', '؟!', 'zzzzqqqq', '香水'])('suggests nothing for %p', text => {
-  expect(suggest(text)).toEqual([]);
+  expect(getSuggestions(text)).toEqual([]);
 });
 
 test('suggests at most five perfumes', () => {
@@ -55,5 +55,5 @@ test('suggests at most five perfumes', () => {
 });
 
 test('suggests nothing for a pasted text', () => {
-  expect(suggest('Sauvage and Fahrenheit. '.repeat(500))).toEqual([]);
+  expect(getSuggestions('Sauvage and Fahrenheit. '.repeat(500))).toEqual([]);
 });

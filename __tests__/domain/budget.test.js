@@ -125,7 +125,7 @@ describe('trend', () => {
 });
 
 describe('validatePurchase', () => {
-  const validate = fields =>
+  const validateFields = fields =>
     validatePurchase({
       title: 'Oud',
       amountText: '85',
@@ -134,22 +134,24 @@ describe('validatePurchase', () => {
     });
 
   test('accepts a title of 100 characters', () => {
-    expect(validate({title: 'a'.repeat(100)})).toEqual({});
+    expect(validateFields({title: 'a'.repeat(100)})).toEqual({});
   });
 
   test('rejects a title of 101 characters', () => {
-    expect(validate({title: 'a'.repeat(101)}).title.key).toBe(
+    expect(validateFields({title: 'a'.repeat(101)}).title.key).toBe(
       'common.errors.tooLong',
     );
   });
 
   test('rejects a blank title', () => {
-    expect(validate({title: ' '}).title.key).toBe('common.errors.required');
+    expect(validateFields({title: ' '}).title.key).toBe(
+      'common.errors.required',
+    );
   });
 
   test('checks the amount against the currency of the purchase', () => {
     expect(
-      validate({amountText: '1,250', currency: 'KWD'}).amountText.key,
+      validateFields({amountText: '1,250', currency: 'KWD'}).amountText.key,
     ).toBe('budget.amountErrors.ambiguous');
   });
 });

@@ -11,7 +11,7 @@ import {
   readFixturePayload,
 } from '../support/backup';
 import {createTestDatabase, TIMESTAMP} from '../support/database';
-import {enterText, press, renderApp} from '../support/renderApp';
+import {enterText, pressControl, renderApp} from '../support/renderApp';
 import {openSettings, PICKER_QUESTION} from '../support/settingsSteps';
 
 // Key derivation takes real time, during which findBy queries advance the fake clock.
@@ -33,10 +33,10 @@ function createPickerServices(fileBytes = readFixture('backup.pdbk')) {
 describe('backup', () => {
   async function fillBackupForm(services) {
     const app = await openSettings({services});
-    await press(/^Create a backup/);
+    await pressControl(/^Create a backup/);
     await enterText('Password', PASSWORD);
     await enterText('Repeat the password', PASSWORD);
-    await press('Create backup');
+    await pressControl('Create backup');
     return app;
   }
 
@@ -47,7 +47,7 @@ describe('backup', () => {
         shareSheet: {shareFile: async () => status},
       });
 
-      await press('Back up');
+      await pressControl('Back up');
       await waitForText('Backup created');
 
       expect(await services.settingsStorage.getItem('lastBackupAt')).toMatch(
@@ -61,7 +61,7 @@ describe('backup', () => {
       shareSheet: {shareFile: async () => 'cancelled'},
     });
 
-    await press('Back up');
+    await pressControl('Back up');
     await waitForText('Now save the file');
 
     expect(await services.settingsStorage.getItem('lastBackupAt')).toBeNull();
@@ -73,10 +73,10 @@ describe('backup', () => {
       .mockRejectedValueOnce(new Error('No activity'))
       .mockResolvedValue('shared');
     await fillBackupForm({shareSheet: {shareFile}});
-    await press('Back up');
+    await pressControl('Back up');
     await waitForText('Could not share the file');
 
-    await press('Save or send');
+    await pressControl('Save or send');
 
     expect(shareFile.mock.calls[1]).toEqual(shareFile.mock.calls[0]);
   });
@@ -100,7 +100,7 @@ describe('backup', () => {
       },
     });
 
-    await press('Back up');
+    await pressControl('Back up');
     await waitForText('Could not create the backup');
 
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
@@ -109,16 +109,16 @@ describe('backup', () => {
 
 describe('restore', () => {
   async function submitFile() {
-    await press(/^Restore from a backup/);
-    await press('Choose file');
+    await pressControl(/^Restore from a backup/);
+    await pressControl('Choose file');
     await enterText('Password', PASSWORD);
-    await press('Open backup');
+    await pressControl('Open backup');
   }
 
   async function confirmRestore() {
     await waitForText('What it holds');
-    await press('Restore this backup');
-    await press('Replace and restore');
+    await pressControl('Restore this backup');
+    await pressControl('Replace and restore');
   }
 
   test('replaces the data and shows the profile picker', async () => {
@@ -145,8 +145,8 @@ describe('restore', () => {
     await submitFile();
     await waitForText('What it holds');
 
-    await press('Restore this backup');
-    await press('Cancel');
+    await pressControl('Restore this backup');
+    await pressControl('Cancel');
 
     expect(await listProfiles(database)).toMatchObject([
       {name: 'A'},
@@ -194,7 +194,7 @@ describe('restore', () => {
 
     await submitFile();
     await waitForText('What it holds');
-    await press('Restore this backup');
+    await pressControl('Restore this backup');
 
     expect(await screen.findByText(PICKER_QUESTION)).toBeOnTheScreen();
   });

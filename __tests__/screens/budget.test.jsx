@@ -4,7 +4,12 @@ import {listProfiles, setMonthlyBudget} from '../../src/queries/profiles';
 import {listPurchases} from '../../src/queries/purchases';
 import {createTestDatabase, PROFILE_ID} from '../support/database';
 import {insertItem, insertPurchase, PERFUME_ID} from '../support/purchases';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 let database;
 let failure;
@@ -16,16 +21,16 @@ const getLimit = async () =>
 
 async function openTab(name) {
   await renderApp({database});
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 async function openItemForm() {
   await openTab('Collection');
-  await press(/Shalimar/);
+  await pressControl(/Shalimar/);
 }
 
 async function fillNewPurchase(amountText) {
-  await press('Add a purchase');
+  await pressControl('Add a purchase');
   await enterText('Title', 'Musk');
   await enterText('Amount', amountText);
 }
@@ -57,10 +62,10 @@ describe('month', () => {
 
   test('moves to the month of a saved purchase', async () => {
     await openTab('Budget');
-    await press('Previous month');
+    await pressControl('Previous month');
     await fillNewPurchase('85');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', {name: /Musk/})).toBeOnTheScreen();
   });
@@ -69,10 +74,10 @@ describe('month', () => {
     await insertPurchase(database, {date: '2026-12-05'});
     await openTab('Budget');
     failure = 'read';
-    await press('Previous month');
+    await pressControl('Previous month');
     failure = null;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('button', {name: /Oud oil/})).toBeOnTheScreen();
   });
@@ -80,11 +85,11 @@ describe('month', () => {
   test('restores a removed limit on Undo', async () => {
     await setMonthlyBudget(database, PROFILE_ID, 10000);
     await openTab('Budget');
-    await press(/Monthly limit/);
-    await press('Remove the limit');
+    await pressControl(/Monthly limit/);
+    await pressControl('Remove the limit');
     expect(await getLimit()).toBeNull();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await getLimit()).toBe(10000);
   });
@@ -95,7 +100,7 @@ describe('purchase form', () => {
     await openTab('Budget');
     await fillNewPurchase('1.005');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /SAR has only 2 decimal places/,
@@ -108,7 +113,7 @@ describe('purchase form', () => {
     await fillNewPurchase('85');
     failure = 'write';
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Musk');
@@ -117,8 +122,8 @@ describe('purchase form', () => {
   test('takes an empty title from the linked perfume', async () => {
     await insertItem(database);
     await openTab('Budget');
-    await press('Add a purchase');
-    await press(/Linked perfume/);
+    await pressControl('Add a purchase');
+    await pressControl(/Linked perfume/);
 
     fireEvent.press(screen.getAllByRole('button', {name: /^Shalimar/})[0]);
     await advanceTime();
@@ -130,10 +135,10 @@ describe('purchase form', () => {
     await insertItem(database);
     await insertPurchase(database, {perfumeId: PERFUME_ID});
     await openTab('Budget');
-    await press(/Oud oil/);
+    await pressControl(/Oud oil/);
 
-    await press(/Shalimar/, 'checkbox');
-    await press('Save');
+    await pressControl(/Shalimar/, 'checkbox');
+    await pressControl('Save');
 
     expect(await getItemPurchaseId()).toBe('purchase');
   });
@@ -142,11 +147,11 @@ describe('purchase form', () => {
     await insertItem(database);
     await insertPurchase(database, {itemIds: ['item']});
     await openTab('Budget');
-    await press(/Oud oil/);
-    await press('Delete purchase');
+    await pressControl(/Oud oil/);
+    await pressControl('Delete purchase');
     expect(await getItemPurchaseId()).toBeNull();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await getItemPurchaseId()).toBe('purchase');
   });
@@ -157,11 +162,11 @@ describe('collection item form', () => {
 
   test('saves the link to a purchase recorded from it', async () => {
     await openItemForm();
-    await press('Record price');
+    await pressControl('Record price');
     await enterText('Amount', '620');
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await listPurchases(database, PROFILE_ID)).toMatchObject([
       {
@@ -176,10 +181,10 @@ describe('collection item form', () => {
   test('links an existing purchase', async () => {
     await insertPurchase(database);
     await openItemForm();
-    await press('Link a purchase');
-    await press(/Oud oil/);
+    await pressControl('Link a purchase');
+    await pressControl(/Oud oil/);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await getItemPurchaseId()).toBe('purchase');
   });
@@ -187,9 +192,9 @@ describe('collection item form', () => {
   test('unlinks its purchase', async () => {
     await insertPurchase(database, {itemIds: ['item']});
     await openItemForm();
-    await press('Unlink this purchase');
+    await pressControl('Unlink this purchase');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await getItemPurchaseId()).toBeNull();
   });
@@ -197,11 +202,11 @@ describe('collection item form', () => {
   test('keeps the link when its purchase is deleted and restored meanwhile', async () => {
     await insertPurchase(database, {itemIds: ['item']});
     await openItemForm();
-    await press(/Oud oil/);
-    await press('Delete purchase');
-    await press('Undo');
+    await pressControl(/Oud oil/);
+    await pressControl('Delete purchase');
+    await pressControl('Undo');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await getItemPurchaseId()).toBe('purchase');
   });

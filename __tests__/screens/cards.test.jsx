@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image, Text} from 'react-native';
-import {advanceTime, press, renderApp} from '../support/renderApp';
+import {advanceTime, pressControl, renderApp} from '../support/renderApp';
 
 const CARD_URI = 'file:///cache/card.png';
 const FAILURE_MESSAGE = 'Could not export the card. Try again.';
@@ -8,11 +8,11 @@ const HIDDEN = {includeHiddenElements: true};
 
 async function openPerfumeCard(overrides) {
   const {services} = await renderApp({services: overrides});
-  await press('Encyclopedia', 'tab');
+  await pressControl('Encyclopedia', 'tab');
   fireEvent.changeText(screen.getByRole('searchbox'), 'Dioressence');
   await advanceTime(500);
-  await press(/^Dioressence/);
-  await press('Export card');
+  await pressControl(/^Dioressence/);
+  await pressControl('Export card');
   return services;
 }
 
@@ -36,15 +36,15 @@ async function finishRendering() {
 }
 
 async function exportCard(buttonName) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await finishRendering();
 }
 
 test('lays the card out at its pixel size divided by the pixel ratio', async () => {
   await openPerfumeCard();
-  await press(/^Portrait/, 'radio');
+  await pressControl(/^Portrait/, 'radio');
 
-  await press('Share');
+  await pressControl('Share');
 
   expect(getCard()).toHaveStyle({width: 360, height: 450});
 });
@@ -52,7 +52,7 @@ test('lays the card out at its pixel size divided by the pixel ratio', async () 
 test('card text ignores the system text size', async () => {
   await openPerfumeCard();
 
-  await press('Share');
+  await pressControl('Share');
 
   const texts = within(getCard()).UNSAFE_getAllByType(Text);
   expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(
@@ -63,7 +63,7 @@ test('card text ignores the system text size', async () => {
 test('does not capture before the images have loaded', async () => {
   const {viewCapture} = await openPerfumeCard();
 
-  await press('Share');
+  await pressControl('Share');
   layOutCard();
   await advanceTime(1000);
 
@@ -73,7 +73,7 @@ test('does not capture before the images have loaded', async () => {
 test('the pressed button shows progress during the export', async () => {
   await openPerfumeCard();
 
-  await press('Save to gallery');
+  await pressControl('Save to gallery');
 
   expect(screen.getByRole('button', {name: 'Save to gallery'})).toBeBusy();
 });
@@ -81,8 +81,8 @@ test('the pressed button shows progress during the export', async () => {
 test('ignores further taps during an export', async () => {
   const {viewCapture, gallery} = await openPerfumeCard();
 
-  await press('Share');
-  await press('Share');
+  await pressControl('Share');
+  await pressControl('Share');
   await exportCard('Save to gallery');
 
   expect(viewCapture.captureView).toHaveBeenCalledTimes(1);

@@ -3,7 +3,12 @@ import {BackHandler, Platform} from 'react-native';
 import {listCollectionItems} from '../../src/queries/collectionItems';
 import {createTestDatabase, PROFILE_ID} from '../support/database';
 import {SAUVAGE, saveTestItem} from '../support/records';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 async function renderWithItems(...itemFields) {
   const database = await createTestDatabase();
@@ -15,17 +20,17 @@ async function renderWithItems(...itemFields) {
 }
 
 async function openShalimar() {
-  await press('Encyclopedia', 'tab');
+  await pressControl('Encyclopedia', 'tab');
   await enterText('Perfume, house, note or year', 'shalimar 1925');
-  await press('Shalimar');
+  await pressControl('Shalimar');
 }
 
 test('focuses the existing item instead of adding a duplicate', async () => {
   await renderWithItems({kind: 'sample'});
   await openShalimar();
 
-  await press('Add to collection');
-  await press(/^Sample/);
+  await pressControl('Add to collection');
+  await pressControl(/^Sample/);
 
   expect(
     within(await screen.findByTestId('focusedItem')).getByText('Shalimar'),
@@ -35,9 +40,9 @@ test('focuses the existing item instead of adding a duplicate', async () => {
 test('asks which kind to add when rating a perfume that has no item', async () => {
   await renderWithItems();
   await openShalimar();
-  await press('Rate and comment');
+  await pressControl('Rate and comment');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     screen.getByText('Choose where to keep this perfume.'),
@@ -47,11 +52,11 @@ test('asks which kind to add when rating a perfume that has no item', async () =
 test('saves a half-star rating to the owned item rather than the wishlist one', async () => {
   const listItems = await renderWithItems({kind: 'owned'}, {kind: 'wishlist'});
   await openShalimar();
-  await press('Rate and comment');
+  await pressControl('Rate and comment');
 
-  await press('Rate 4 of 5');
-  await press('Rate 3.5 of 5');
-  await press('Save');
+  await pressControl('Rate 4 of 5');
+  await pressControl('Rate 3.5 of 5');
+  await pressControl('Save');
 
   expect(await listItems()).toMatchObject([
     {kind: 'wishlist', rating: null},
@@ -63,7 +68,7 @@ test("closes a sheet, not the screen, on Android's back button", async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderWithItems();
-  await press('Switch profile: A');
+  await pressControl('Switch profile: A');
   const [, handleBackPress] = addEventListener.mock.lastCall;
 
   let isHandled;
@@ -78,44 +83,44 @@ test("closes a sheet, not the screen, on Android's back button", async () => {
 
 test('stores a size typed in Arabic digits', async () => {
   const listItems = await renderWithItems({kind: 'owned'});
-  await press('Collection', 'tab');
-  await press(/^Shalimar/);
+  await pressControl('Collection', 'tab');
+  await pressControl(/^Shalimar/);
 
   await enterText('Bottle size (ml)', '١٫٥');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listItems()).toMatchObject([{sizeMl: 1.5}]);
 });
 
 test('keeps a comment saved on the perfume page while the item form was open', async () => {
   const listItems = await renderWithItems({kind: 'owned'});
-  await press('Collection', 'tab');
-  await press(/^Shalimar/);
+  await pressControl('Collection', 'tab');
+  await pressControl(/^Shalimar/);
   await enterText('Bottle size (ml)', '50');
-  await press(/^Shalimar/);
-  await press('Rate and comment');
+  await pressControl(/^Shalimar/);
+  await pressControl('Rate and comment');
   await enterText('Comment', 'Smoky');
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listItems()).toMatchObject([{comment: 'Smoky', sizeMl: 50}]);
 });
 
 test('offers to record the price after a move to Owned', async () => {
   await renderWithItems({kind: 'wishlist'});
-  await press('Collection', 'tab');
-  await press('Wishlist 1', 'tab');
+  await pressControl('Collection', 'tab');
+  await pressControl('Wishlist 1', 'tab');
 
-  await press('Got it: move to Owned');
+  await pressControl('Got it: move to Owned');
 
   expect(screen.getByRole('button', {name: 'Record price'})).toBeOnTheScreen();
 });
 
 test('searches the collection by Arabic name', async () => {
   await renderWithItems({kind: 'owned'}, {perfumeId: SAUVAGE});
-  await press('Collection', 'tab');
+  await pressControl('Collection', 'tab');
 
   await enterText('Search your collection', 'سوفاج');
 
@@ -125,15 +130,15 @@ test('searches the collection by Arabic name', async () => {
 
 test('adds perfumes selected across searches in one step', async () => {
   const listItems = await renderWithItems();
-  await press('Encyclopedia', 'tab');
+  await pressControl('Encyclopedia', 'tab');
   await enterText('Perfume, house, note or year', 'shalimar 1925');
-  await press('Select');
-  await press('Shalimar', 'checkbox');
+  await pressControl('Select');
+  await pressControl('Shalimar', 'checkbox');
   await enterText('Perfume, house, note or year', 'sauvage 2015');
-  await press('Sauvage', 'checkbox');
+  await pressControl('Sauvage', 'checkbox');
 
-  await press('Add selected (2)');
-  await press(/^Owned/);
+  await pressControl('Add selected (2)');
+  await pressControl(/^Owned/);
   await advanceTime();
 
   expect(await listItems()).toHaveLength(2);

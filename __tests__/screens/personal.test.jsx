@@ -17,7 +17,12 @@ import {
   saveTestPurchase,
   SHALIMAR,
 } from '../support/records';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 const SEARCH_LABEL = 'Perfume, house, note or year';
 
@@ -31,24 +36,24 @@ async function startApp() {
   await renderApp({database});
 }
 
-async function search(text) {
+async function searchEncyclopedia(text) {
   await startApp();
-  await press('Encyclopedia', 'tab');
+  await pressControl('Encyclopedia', 'tab');
   await enterText(SEARCH_LABEL, text);
 }
 
 async function openFromMore(title) {
   await startApp();
-  await press('More', 'tab');
-  await press(title);
+  await pressControl('More', 'tab');
+  await pressControl(title);
 }
 
 describe('a perfume of my own', () => {
   test('is created from a search with no results, prefilled with the query', async () => {
-    await search('Zzyzx blend');
+    await searchEncyclopedia('Zzyzx blend');
 
-    await press('Add my own perfume');
-    await press('Save');
+    await pressControl('Add my own perfume');
+    await pressControl('Save');
 
     expect(await listCustomPerfumes(database, PROFILE_ID)).toMatchObject([
       {name: 'Zzyzx blend'},
@@ -58,7 +63,7 @@ describe('a perfume of my own', () => {
   test('has an unknown headache index without notes', async () => {
     await saveTestCustomPerfume(database);
 
-    await search('family attar');
+    await searchEncyclopedia('family attar');
 
     expect(screen.getByLabelText('Headache index: Unknown')).toBeOnTheScreen();
   });
@@ -67,10 +72,10 @@ describe('a perfume of my own', () => {
     beforeEach(async () => {
       await saveTestCustomPerfume(database);
       await saveTestEntries(database, [0, 1], {perfumeIds: ['custom']});
-      await search('family attar');
-      await press(/^Family attar/);
-      await press('Edit');
-      await press('Delete my perfume');
+      await searchEncyclopedia('family attar');
+      await pressControl(/^Family attar/);
+      await pressControl('Edit');
+      await pressControl('Delete my perfume');
     });
 
     test('says what refers to it before it is deleted', () => {
@@ -78,7 +83,7 @@ describe('a perfume of my own', () => {
     });
 
     test('leaves its diary entries when it is deleted', async () => {
-      await press('Delete');
+      await pressControl('Delete');
 
       expect(await listCustomPerfumes(database, PROFILE_ID)).toEqual([]);
       expect(await getWearEntry(database, PROFILE_ID, TODAY)).toMatchObject({
@@ -89,7 +94,7 @@ describe('a perfume of my own', () => {
 });
 
 test('suggests near matches after a pause in typing', async () => {
-  await search('lataffa');
+  await searchEncyclopedia('lataffa');
 
   await advanceTime(200);
 
@@ -98,11 +103,22 @@ test('suggests near matches after a pause in typing', async () => {
 
 test('excludes my triggers from search with one tap', async () => {
   await addTriggerNote(database, PROFILE_ID, 'incense', TIMESTAMP);
-  await search('shalimar guerlain 1925 incense');
+  await searchEncyclopedia('shalimar guerlain 1925 incense');
 
-  await press('Without my triggers');
+  await pressControl('Without my triggers');
 
   expect(screen.getByText('No perfume matches')).toBeOnTheScreen();
+});
+
+test('clears several filters with one tap', async () => {
+  await addTriggerNote(database, PROFILE_ID, 'incense', TIMESTAMP);
+  await searchEncyclopedia('');
+  await pressControl('Without my triggers');
+  await pressControl('Name');
+
+  await pressControl('Clear all');
+
+  expect(screen.queryByRole('button', {name: /^Remove/})).not.toBeOnTheScreen();
 });
 
 test('suggests an owned perfume with its reason', async () => {
@@ -130,10 +146,10 @@ test('shows the cost per wear of a linked purchase', async () => {
 
 test('saves a story of 10,000 characters', async () => {
   await openFromMore('My stories & quotes');
-  await press('Add a story or quote');
+  await pressControl('Add a story or quote');
 
   await enterText('Text', 'ع'.repeat(10000));
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await database.execute('SELECT length(text) AS length FROM stories'),
@@ -149,10 +165,10 @@ test('restores a deleted quote on Undo', async () => {
   );
   const expectedStories = await listStories(database, PROFILE_ID);
   await openFromMore('My stories & quotes');
-  await press(/Less is more/);
-  await press('Delete');
+  await pressControl(/Less is more/);
+  await pressControl('Delete');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await listStories(database, PROFILE_ID)).toEqual(expectedStories);
 });

@@ -10,7 +10,7 @@ import {
   PROFILE_ID,
   TIMESTAMP,
 } from '../support/database';
-import {advanceTime, enterText, press} from '../support/renderApp';
+import {advanceTime, enterText, pressControl} from '../support/renderApp';
 import {openSettings} from '../support/settingsSteps';
 
 describe('profile', () => {
@@ -18,20 +18,20 @@ describe('profile', () => {
     const database = await createTestDatabase();
     await setMonthlyBudget(database, PROFILE_ID, 10000);
     await openSettings({database});
-    await press('Edit profile: A');
+    await pressControl('Edit profile: A');
     return async () => (await listProfiles(database))[0];
   }
 
   async function chooseDinar() {
-    await press(/^Currency/);
-    await press(/KWD/, 'radio');
+    await pressControl(/^Currency/);
+    await pressControl(/KWD/, 'radio');
   }
 
   test('keeps the monthly limit when the currency is unchanged', async () => {
     const readProfile = await openProfileForm();
 
     await enterText('Name', ' Noor ');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readProfile()).toMatchObject({
       name: 'Noor',
@@ -44,7 +44,7 @@ describe('profile', () => {
 
     await chooseDinar();
     await enterText('Monthly limit in the new currency', '٨٫٥');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readProfile()).toMatchObject({
       currency: 'KWD',
@@ -56,7 +56,7 @@ describe('profile', () => {
     const readProfile = await openProfileForm();
 
     await chooseDinar();
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readProfile()).toMatchObject({
       currency: 'KWD',
@@ -67,8 +67,8 @@ describe('profile', () => {
   test('shows the remaining profiles after a deletion', async () => {
     await openSettings();
 
-    await press(/^Delete this profile/);
-    await press('Delete profile');
+    await pressControl(/^Delete this profile/);
+    await pressControl('Delete profile');
 
     expect(await screen.findByRole('button', {name: 'B'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'A'})).toBeNull();
@@ -79,8 +79,8 @@ describe('profile', () => {
     await deleteProfile(database, OTHER_PROFILE_ID);
     await openSettings({database});
 
-    await press(/^Delete this profile/);
-    await press('Delete profile');
+    await pressControl(/^Delete this profile/);
+    await pressControl('Delete profile');
 
     expect(
       await screen.findByRole('button', {name: 'Create profile'}),
@@ -91,14 +91,14 @@ describe('profile', () => {
 describe('delete all', () => {
   async function openConfirmation() {
     const app = await openSettings();
-    await press(/^Delete all data/);
-    await press('Continue to delete');
+    await pressControl(/^Delete all data/);
+    await pressControl('Continue to delete');
     return app;
   }
 
   async function submitWord(word) {
     await enterText('Type DELETE to confirm', word);
-    await press('Delete everything');
+    await pressControl('Delete everything');
     await advanceTime();
   }
 

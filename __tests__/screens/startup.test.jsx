@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {openEmptyDatabase, createTestDatabase} from '../support/database';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import {saveTestItem} from '../support/records';
 
 test('starts in the device language', async () => {
@@ -19,7 +24,7 @@ test('opens Home after the first profile is created', async () => {
   await renderApp({database: await openEmptyDatabase(), profileName: null});
 
   await enterText('Name', ' Noor ');
-  await press('Create profile');
+  await pressControl('Create profile');
 
   expect(
     await screen.findByRole('button', {name: 'Switch profile: Noor'}),
@@ -28,7 +33,7 @@ test('opens Home after the first profile is created', async () => {
 
 test('finds a currency despite a typo', async () => {
   await renderApp({database: await openEmptyDatabase(), profileName: null});
-  await press(/^Currency:/);
+  await pressControl(/^Currency:/);
 
   await enterText('Search currencies', 'kuwati');
 
@@ -38,7 +43,7 @@ test('finds a currency despite a typo', async () => {
 test('remembers the chosen language', async () => {
   const {services} = await renderApp({profileName: null});
 
-  await press('العربية');
+  await pressControl('العربية');
 
   expect(await services.settingsStorage.getItem('language')).toBe('ar');
 });
@@ -52,7 +57,7 @@ test('opens the diary on Retry after the database failed to open', async () => {
   await renderApp({database, profileName: null, services: {openDatabase}});
   expect(screen.getByText('Could not open your diary')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Whose diary is it today?')).toBeOnTheScreen();
 });
@@ -78,9 +83,9 @@ test('offers Retry when a query fails', async () => {
   jest
     .spyOn(database, 'execute')
     .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
-  await press('Collection', 'tab');
+  await pressControl('Collection', 'tab');
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(
     screen.getByText('Add your first perfume from the encyclopedia'),
@@ -91,13 +96,13 @@ test("drops one profile's Undo when another is selected", async () => {
   const database = await createTestDatabase();
   await saveTestItem(database);
   await renderApp({database});
-  await press('Collection', 'tab');
-  await press(/^Shalimar/);
-  await press('Remove from collection');
+  await pressControl('Collection', 'tab');
+  await pressControl(/^Shalimar/);
+  await pressControl('Remove from collection');
   await advanceTime(500);
 
-  await press('Switch profile: A');
-  await press('B', 'radio');
+  await pressControl('Switch profile: A');
+  await pressControl('B', 'radio');
 
   expect(screen.queryByRole('button', {name: 'Undo'})).not.toBeOnTheScreen();
 });

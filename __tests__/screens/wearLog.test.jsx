@@ -6,7 +6,12 @@ import {
   saveTestEntry,
   SHALIMAR,
 } from '../support/records';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 async function createDiary(entryFields) {
   const database = await createTestDatabase();
@@ -16,16 +21,16 @@ async function createDiary(entryFields) {
 }
 
 async function fillTodayForm() {
-  await press('Log today');
-  await press('Shalimar');
-  await press('Happy', 'radio');
+  await pressControl('Log today');
+  await pressControl('Shalimar');
+  await pressControl('Happy', 'radio');
 }
 
 test('logs a recently worn perfume from Home in four taps', async () => {
   const {database} = await renderApp({database: await createDiary()});
 
   await fillTodayForm();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await getWearEntry(database, PROFILE_ID, TODAY)).toMatchObject({
     perfumeIds: [SHALIMAR],
@@ -55,7 +60,7 @@ test('keeps the form and its text when the write fails', async () => {
     .spyOn(database, 'executeBatch')
     .mockRejectedValue(new Error('SQLITE_FULL'));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Soft by noon');
@@ -66,8 +71,8 @@ test('stays on the form when Back is tapped during a save', async () => {
   await fillTodayForm();
   jest.spyOn(database, 'executeBatch').mockReturnValue(new Promise(() => {}));
 
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('Note')).toBeOnTheScreen();
 });
@@ -75,8 +80,8 @@ test('stays on the form when Back is tapped during a save', async () => {
 test('requires a perfume', async () => {
   await renderApp();
 
-  await press('Log today');
-  await press('Save');
+  await pressControl('Log today');
+  await pressControl('Save');
 
   expect(screen.getByText('Choose at least one perfume.')).toBeOnTheScreen();
 });
@@ -85,17 +90,17 @@ test('asks before discarding changes', async () => {
   await renderApp({database: await createDiary()});
   await fillTodayForm();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('keeps unsaved text when the language changes', async () => {
   await renderApp();
-  await press('Log today');
+  await pressControl('Log today');
   await enterText('Note', 'Soft by noon');
 
-  await press('العربية');
+  await pressControl('العربية');
 
   expect(screen.getByLabelText('ملاحظة')).toHaveDisplayValue('Soft by noon');
 });
@@ -105,10 +110,10 @@ test('restores a deleted entry on Undo', async () => {
     database: await createDiary({date: TODAY, note: 'Kept'}),
   });
   const expectedEntry = await getWearEntry(database, PROFILE_ID, TODAY);
-  await press(/Wearing today/);
-  await press('Delete entry');
+  await pressControl(/Wearing today/);
+  await pressControl('Delete entry');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await getWearEntry(database, PROFILE_ID, TODAY)).toEqual(
     expectedEntry,
@@ -129,12 +134,12 @@ test('keeps an entry editable when a time zone change puts it after today', asyn
   const {database} = await renderApp({
     database: await createDiary({date: '2027-03-01'}),
   });
-  await press('Log', 'tab');
-  await press('Next month');
-  await press(/^Monday, 1 March/);
+  await pressControl('Log', 'tab');
+  await pressControl('Next month');
+  await pressControl(/^Monday, 1 March/);
 
-  await press('Tired', 'radio');
-  await press('Save');
+  await pressControl('Tired', 'radio');
+  await pressControl('Save');
 
   expect((await getWearEntry(database, PROFILE_ID, '2027-03-01')).mood).toBe(
     'tired',
@@ -144,7 +149,7 @@ test('keeps an entry editable when a time zone change puts it after today', asyn
 test('disables future days', async () => {
   await renderApp();
 
-  await press('Log', 'tab');
+  await pressControl('Log', 'tab');
 
   expect(
     screen.getByRole('button', {name: 'Monday, 11 January'}),
@@ -156,9 +161,9 @@ test('keeps an id that the catalog lacks through an edit', async () => {
     database: await createDiary({date: TODAY, perfumeIds: ['removed-id']}),
   });
 
-  await press(/Unknown perfume/);
-  await press('Tired', 'radio');
-  await press('Save');
+  await pressControl(/Unknown perfume/);
+  await pressControl('Tired', 'radio');
+  await pressControl('Save');
 
   expect(await getWearEntry(database, PROFILE_ID, TODAY)).toMatchObject({
     mood: 'tired',

@@ -17,7 +17,12 @@ import {
   TIMESTAMP,
   TODAY,
 } from '../support/database';
-import {advanceTime, enterText, press, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 const MINUTE = 60000;
 
@@ -29,18 +34,18 @@ async function renderAppWith(mutation, input) {
 }
 
 async function openFromHub(name) {
-  await press('More', 'tab');
-  await press(/^Wellbeing/);
-  await press(name);
+  await pressControl('More', 'tab');
+  await pressControl(/^Wellbeing/);
+  await pressControl(name);
 }
 
 describe('water', () => {
   test('undoes a quick addition on Home', async () => {
     const {database} = await renderApp();
-    await press('Add 250 ml');
-    await press('Add 500 ml');
+    await pressControl('Add 250 ml');
+    await pressControl('Add 500 ml');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await getWaterTotal(database, PROFILE_ID, TODAY)).toBe(250);
   });
@@ -48,7 +53,7 @@ describe('water', () => {
   test('explains an addition that the cap refuses', async () => {
     await renderAppWith(addWaterLog, {id: 'log', date: TODAY, ml: 9750});
 
-    await press('Add 500 ml');
+    await pressControl('Add 500 ml');
 
     expect(
       screen.getByText('Not added: a day holds at most 10,000 ml.'),
@@ -57,11 +62,11 @@ describe('water', () => {
 
   test('measures progress against a changed goal', async () => {
     await renderApp();
-    await press(/^Water,/);
-    await press(/^Daily goal/);
+    await pressControl(/^Water,/);
+    await pressControl(/^Daily goal/);
 
-    await press('Increase: Daily goal');
-    await press('Save');
+    await pressControl('Increase: Daily goal');
+    await pressControl('Save');
 
     expect(screen.getByText('2,250 ml to your goal')).toBeOnTheScreen();
   });
@@ -74,8 +79,8 @@ describe('sleep', () => {
     await renderAppWith(saveSleepTimes, LOG);
     await openFromHub(/^Sleep/);
 
-    await press('Log sleep');
-    await press('Save');
+    await pressControl('Log sleep');
+    await pressControl('Save');
 
     expect(
       screen.getByText('These hours overlap sleep that you already logged.'),
@@ -86,10 +91,10 @@ describe('sleep', () => {
     const {database} = await renderAppWith(saveSleepTimes, LOG);
     const expectedLogs = await listLatestSleepLogs(database, PROFILE_ID, 10);
     await openFromHub(/^Sleep/);
-    await press(/^Today/);
-    await press('Delete sleep entry');
+    await pressControl(/^Today/);
+    await pressControl('Delete sleep entry');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await listLatestSleepLogs(database, PROFILE_ID, 10)).toEqual(
       expectedLogs,
@@ -104,10 +109,10 @@ test('edits a nutrition note in place', async () => {
     text: 'Soup',
   });
   await openFromHub(/^Nutrition/);
-  await press(/Soup/);
+  await pressControl(/Soup/);
 
   await enterText('Note', 'Lentil soup');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await listLatestNutritionNotes(database, PROFILE_ID, 10),
@@ -143,14 +148,14 @@ describe('programs', () => {
   });
 
   test('a double tap marks one day', async () => {
-    await press(/^Mark day/);
-    await press(/^Mark day/);
+    await pressControl(/^Mark day/);
+    await pressControl(/^Mark day/);
 
     expect(await listProgress()).toHaveLength(2);
   });
 
   test('a tap on a done day unmarks it', async () => {
-    await press(/Put on comfortable shoes/, 'checkbox');
+    await pressControl(/Put on comfortable shoes/, 'checkbox');
 
     expect(await listProgress()).toEqual([]);
   });
@@ -176,7 +181,7 @@ describe('a ten-minute meditation', () => {
     AppState.addEventListener.mockClear();
     ({database, services} = await renderApp());
     await openFromHub(/^Meditation/);
-    await press('Start');
+    await pressControl('Start');
   });
 
   test('keeps the screen on while it runs', () => {
@@ -185,7 +190,7 @@ describe('a ten-minute meditation', () => {
   });
 
   test('lets the screen sleep while it is paused', async () => {
-    await press('Pause');
+    await pressControl('Pause');
 
     expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
   });
@@ -197,7 +202,7 @@ describe('a ten-minute meditation', () => {
   });
 
   test('records one session with one haptic after the screen is left', async () => {
-    await press('Back');
+    await pressControl('Back');
 
     await returnFromBackground(10 * MINUTE - 1000);
     await advanceTime(1000);
@@ -208,7 +213,7 @@ describe('a ten-minute meditation', () => {
   });
 
   test('gives no haptic when it is stopped', async () => {
-    await press('Stop');
+    await pressControl('Stop');
 
     expect(services.haptics.notifySuccess).not.toHaveBeenCalled();
   });

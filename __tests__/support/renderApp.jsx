@@ -57,7 +57,7 @@ export function advanceTime(milliseconds = 0) {
 }
 
 /** name is a string for the whole accessible name, or a RegExp. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, {name}));
   await advanceTime();
 }
@@ -81,7 +81,7 @@ export async function renderApp({
   render(<App services={services} />);
   await advanceTime();
   if (profileName) {
-    await press(profileName);
+    await pressControl(profileName);
   }
   return {database: appDatabase, services};
 }

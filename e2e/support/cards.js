@@ -46,7 +46,7 @@ export function findMisplacedTexts(page) {
     const boxes = [...texts, artwork.firstElementChild].map(element =>
       element.getBoundingClientRect(),
     );
-    const overlaps = (first, second) =>
+    const hasOverlap = (first, second) =>
       first !== second &&
       first.right - second.left > tolerance &&
       second.right - first.left > tolerance &&
@@ -55,7 +55,7 @@ export function findMisplacedTexts(page) {
     const isMisplaced = box =>
       box.top < cardBox.top ||
       box.bottom > cardBox.bottom ||
-      boxes.some(other => overlaps(box, other));
+      boxes.some(other => hasOverlap(box, other));
 
     return texts
       .filter((text, index) => isMisplaced(boxes[index]))
