@@ -1,5 +1,3 @@
-const expoPreset = require('jest-expo/jest-preset');
-
 const UNCOMPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -14,13 +12,19 @@ const UNCOMPILED_PACKAGES = [
   'nanoid',
 ];
 
+// As in the release bundles, Babel leaves classes and async functions to the engine, which is also faster.
+const BABEL_TRANSFORM = [
+  'babel-jest',
+  {caller: {name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes'}},
+];
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
   testMatch: ['**/*.test.{js,jsx}'],
   testTimeout: 180000,
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: {'\\.mjs$': expoPreset.transform['\\.[jt]sx?$']},
+  transform: {'\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM},
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
