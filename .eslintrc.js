@@ -64,6 +64,16 @@ module.exports = {
   },
   overrides: [
     {
+      // The code has no Flow syntax, and ESLint's own parser is faster than Babel's.
+      files: ['*.js', '*.jsx'],
+      parser: 'espree',
+      parserOptions: {
+        ecmaVersion: 'latest',
+        sourceType: 'module',
+        ecmaFeatures: {jsx: true},
+      },
+    },
+    {
       files: ['index.js'],
       excludedFiles: ['dev/**'],
       rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS]}]},

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {getChromiumPath} from './scripts/chromium';
 
@@ -19,7 +20,8 @@ function createProjects(prefix, testDir, testIgnore) {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A page keeps about two cores busy.
+  workers: Math.ceil(availableParallelism() / 2),
   timeout: 300000,
   expect: {timeout: 30000},
   reporter: 'list',
