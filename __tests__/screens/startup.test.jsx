@@ -106,3 +106,38 @@ test("drops one profile's Undo when another is selected", async () => {
 
   expect(screen.queryByRole('button', {name: 'Undo'})).not.toBeOnTheScreen();
 });
+
+describe('hidden tabs', () => {
+  const PRELOAD_DURATION = 3000;
+
+  const queryHiddenText = text =>
+    screen.queryByText(text, {includeHiddenElements: true});
+
+  test('preloads the other tabs while Home is visible', async () => {
+    await renderApp();
+
+    await advanceTime(PRELOAD_DURATION);
+
+    expect(queryHiddenText('No purchases yet')).not.toBeNull();
+  });
+
+  test('preloads no tab while a form is open', async () => {
+    await renderApp();
+    await pressControl('Log today');
+
+    await advanceTime(PRELOAD_DURATION);
+
+    expect(queryHiddenText('No purchases yet')).toBeNull();
+  });
+
+  test('shows a tab that was hidden during a language switch in the new language', async () => {
+    await renderApp();
+    await pressControl('Budget', 'tab');
+    await pressControl('Home', 'tab');
+
+    await pressControl('العربية');
+    await pressControl('الميزانية', 'tab');
+
+    expect(screen.getByText('لا مشتريات بعد')).toBeOnTheScreen();
+  });
+});
