@@ -53,6 +53,16 @@ test('"agarwood" finds the oud note', () => {
   expect(searchEntities(searchIndex, 'agarwood').notes[0].id).toBe('oud');
 });
 
+test.each(['oud', 'عود'])(
+  '%p finds no note but oud and its varieties',
+  text => {
+    const {notes} = searchEntities(searchIndex, text);
+    expect(new Set(notes.map(note => note.parentId ?? note.id))).toEqual(
+      new Set(['oud']),
+    );
+  },
+);
+
 test('"rose 2015" finds the perfumes of 2015 with rose', () => {
   const criteria = {noteIds: ['rose'], yearFrom: 2015, yearTo: 2015};
   const expectedPerfumes = searchPerfumes(searchIndex, criteria);
