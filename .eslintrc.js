@@ -98,6 +98,15 @@ module.exports = {
       rules: {
         'no-console': 'error',
         'no-restricted-globals': ['error', 'window', 'document'],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+            message:
+              'React Native rejects a text child, even a space, outside Text.',
+          },
+        ],
         'react-native/no-color-literals': 'error',
         'react-native/no-unused-styles': 'error',
       },

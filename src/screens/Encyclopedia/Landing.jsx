@@ -59,7 +59,6 @@ function Landing({onSelectFamily}) {
         title={t('search.landing.awardWinners')}
         onSeeAll={() => navigation.navigate('AwardWinners')}>
         <Rail visibleCount={VISIBLE_CARD_COUNT}>
-          {' '}
           {getAwardWinners(catalog)
             .slice(0, AWARD_WINNER_COUNT)
             .map(perfume => (
