@@ -5,6 +5,7 @@ import App from '../../App';
 import {createFiles} from '../../dev/standIns/files';
 import {createSettingsStorage} from '../../dev/standIns/settingsStorage';
 import {utf8} from '../../dev/standIns/utf8';
+import {DEBOUNCE_DELAY} from '../../src/hooks/useDebouncedValue';
 import {createTestDatabase, TIMESTAMP} from './database';
 
 // Fake timers leave promises and Node's own I/O running.
@@ -64,7 +65,7 @@ export async function pressControl(name, role = 'button') {
 
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime();
+  await advanceTime(DEBOUNCE_DELAY);
 }
 
 /**

@@ -9,10 +9,16 @@ export const START_TIME = new Date('2027-01-10T10:00:00+03:00');
 export const test = baseTest.extend({
   language: ['en', {option: true}],
 
-  /** Drives the app in the project's language, and fails the test on an uncaught error or a request to another host. */
+  /** Drives the app in the project's language, and fails the test on an error or a request to another host. */
   app: async ({page, language, baseURL}, provide) => {
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
+    // The page's fake clock reports an error that a timer throws on the console. A failed request has no arguments.
+    page.on('console', message => {
+      if (message.type() === 'error' && message.args().length > 0) {
+        problems.push(message.text());
+      }
+    });
     page.on('request', request => {
       if (
         request.url().startsWith('http') &&

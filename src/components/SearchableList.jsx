@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLanguage} from '../context/LanguageContext';
+import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {SCREEN_MARGIN, spacing} from '../theme/metrics';
 import AppList from './AppList';
 import EmptyState from './EmptyState';
@@ -30,8 +31,7 @@ const Matches = memo(({text, findRecords, renderRecord, renderHeader}) => {
 /** A search field above the records that findRecords(text) returns. text is trimmed. */
 function SearchableList({placeholder, ...matchProps}) {
   const [typedText, setTypedText] = useState('');
-  // The field echoes a keystroke first; the matches follow in an interruptible render.
-  const text = useDeferredValue(typedText.trim());
+  const text = useDebouncedValue(typedText.trim());
 
   return (
     <>

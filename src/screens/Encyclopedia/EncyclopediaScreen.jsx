@@ -1,10 +1,11 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import TabHeader from '../../components/TabHeader';
 import {useLanguage} from '../../context/LanguageContext';
 import {useCustomPerfumeCreation} from '../../hooks/useCustomPerfumeCreation';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {SCREEN_MARGIN, spacing} from '../../theme/metrics';
 import FilterBar from './FilterBar';
 import {hasActiveFilters, NO_FILTERS} from './filters';
@@ -21,8 +22,7 @@ function EncyclopediaScreen() {
     setText(perfume.nameEn);
     setFilters(NO_FILTERS);
   });
-  // The field echoes a keystroke first; the results follow in an interruptible render.
-  const searchText = useDeferredValue(text);
+  const searchText = useDebouncedValue(text);
   const isSearching =
     searchText.trim() !== '' ||
     selectedIds !== null ||
