@@ -84,7 +84,8 @@ test('search', async ({app, page, capture}) => {
   await capture('encyclopedia-end');
   await app.getButton(t('search.filters.note')).click();
   await page.getByRole('searchbox').fill('rose');
-  await page.getByRole('checkbox').first().click();
+  const roseName = app.localize(app.catalog.notesById.get('rose'));
+  await page.getByRole('checkbox', {name: roseName, exact: true}).click();
   await capture('search-note-filter');
   await app.getButton(t('common.done')).click();
   await app.getButton(t('search.filters.year')).click();
