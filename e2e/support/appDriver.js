@@ -25,12 +25,11 @@ export function createAppDriver(page, language) {
     getText: text => page.getByText(text).filter({visible: true}).first(),
     getField: name => page.getByRole('textbox', {name, exact: true}),
     getRadio: name => page.getByRole('radio', {name, exact: true}),
+    getTab: routeName =>
+      page.getByRole('tab', {name: t(`common.tabs.${routeName}`), exact: true}),
     getHeading: name => page.getByRole('heading', {name, exact: true}),
 
-    openTab: routeName =>
-      page
-        .getByRole('tab', {name: t(`common.tabs.${routeName}`), exact: true})
-        .click(),
+    openTab: routeName => app.getTab(routeName).click(),
     goBack: () => app.getButton(t('common.back')).click(),
     save: () => app.getButton(t('common.save')).click(),
     dismissMedal: () => app.getButton(t('medals.continue')).click(),

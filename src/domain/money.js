@@ -1,6 +1,5 @@
 import {CURRENCIES, getDecimalCount} from './currencies';
 import {isCurrencyLabel} from './currencyLabels';
-
 import {cleanNumericText, formatNumber} from './numbers';
 
 /** In major units of any currency. */

@@ -34,6 +34,14 @@ function PerfumeCarousel({perfume}) {
   ].filter(Boolean);
   const orderedSlides = isRtl ? [...slides].reverse() : slides;
   const activeSlide = slides.includes(chosenSlide) ? chosenSlide : slides[0];
+  const renderSlide = slide => (
+    <CarouselSlide
+      slide={slide}
+      perfume={perfume}
+      notes={notes}
+      brand={brand}
+    />
+  );
 
   return (
     <View role="img" accessible aria-label={t(`perfume.slides.${activeSlide}`)}>
@@ -42,12 +50,7 @@ function PerfumeCarousel({perfume}) {
         onLayout={onLayout}
         style={styles.viewport}>
         {width === 0 ? (
-          <CarouselSlide
-            slide={activeSlide}
-            perfume={perfume}
-            notes={notes}
-            brand={brand}
-          />
+          renderSlide(activeSlide)
         ) : (
           <Carousel
             key={[direction, ...slides].join()}
@@ -59,14 +62,7 @@ function PerfumeCarousel({perfume}) {
             snapMomentum={SNAP_MOMENTUM}
             onConfigurePanGesture={configurePanGesture}
             onSnapToItem={index => setChosenSlide(orderedSlides[index])}
-            renderItem={({item}) => (
-              <CarouselSlide
-                slide={item}
-                perfume={perfume}
-                notes={notes}
-                brand={brand}
-              />
-            )}
+            renderItem={({item}) => renderSlide(item)}
           />
         )}
       </DirectionView>
