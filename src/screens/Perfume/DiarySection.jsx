@@ -12,12 +12,15 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useLanguage} from '../../context/LanguageContext';
 import {findReviewedItem} from '../../domain/collection';
+import {useQuery} from '../../hooks/useQuery';
+import {listPerfumeItems} from '../../queries/collectionItems';
 import ReviewSheet from './ReviewSheet';
 import WearSummary from './WearSummary';
 
 /** What the profile has recorded about this perfume. */
-function DiarySection({perfume, itemsQuery}) {
+function DiarySection({perfume}) {
   const {t} = useLanguage();
+  const itemsQuery = useQuery(listPerfumeItems, perfume.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const item = findReviewedItem(itemsQuery.data ?? []);
   const hasReview = Boolean(item?.rating || item?.comment);

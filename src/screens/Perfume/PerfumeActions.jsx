@@ -16,8 +16,10 @@ import {
   useDeleteCollectionItem,
   useFocusCollectionItem,
 } from '../../hooks/useCollectionActions';
+import {useQuery} from '../../hooks/useQuery';
+import {listPerfumeItems} from '../../queries/collectionItems';
 
-function PerfumeActions({perfume, items}) {
+function PerfumeActions({perfume}) {
   const navigation = useNavigation();
   const {t} = useLanguage();
   const today = useToday();
@@ -25,6 +27,7 @@ function PerfumeActions({perfume, items}) {
   const addToCollection = useAddToCollection();
   const deleteItem = useDeleteCollectionItem();
   const focusItem = useFocusCollectionItem();
+  const {data: items = []} = useQuery(listPerfumeItems, perfume.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wishlistItem = items.find(item => item.kind === 'wishlist');
 

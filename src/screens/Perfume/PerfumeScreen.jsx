@@ -9,9 +9,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import {useCatalog} from '../../context/CatalogContext';
 import {useLanguage} from '../../context/LanguageContext';
-import {useQuery} from '../../hooks/useQuery';
 import {joinFacts} from '../../i18n/createLocalizer';
-import {listPerfumeItems} from '../../queries/collectionItems';
 import DiarySection from './DiarySection';
 import HeadachePanel from './HeadachePanel';
 import HeroScrollView from './HeroScrollView';
@@ -26,7 +24,6 @@ function PerfumeScreen({navigation, route}) {
   const {perfumeId} = route.params;
   const {t, localize} = useLanguage();
   const perfume = getPerfume(useCatalog(), perfumeId);
-  const itemsQuery = useQuery(listPerfumeItems, perfumeId);
 
   const awardsText = perfume.awards
     .map(award => joinFacts([localize(award, 'title'), award.year]))
@@ -68,13 +65,11 @@ function PerfumeScreen({navigation, route}) {
             )}
             <HeadachePanel perfume={perfume} />
           </Column>
-          <DiarySection perfume={perfume} itemsQuery={itemsQuery} />
+          <DiarySection perfume={perfume} />
           <SimilarPerfumes perfume={perfume} />
         </Deferred>
       </HeroScrollView>
-      {!perfume.isUnknown && (
-        <PerfumeActions perfume={perfume} items={itemsQuery.data ?? []} />
-      )}
+      {!perfume.isUnknown && <PerfumeActions perfume={perfume} />}
     </Screen>
   );
 }
