@@ -18,20 +18,58 @@ const BABEL_TRANSFORM = [
   {caller: {name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes'}},
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+// Jest's sandbox makes every read of a global slow, except for these.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
+const REACT_NATIVE_TEST_PATTERNS = ['native', 'screens'].map(
+  directoryName => `**/__tests__/${directoryName}/*.test.js`,
+);
+
+const sharedOptions = {
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
-  testMatch: ['**/*.test.{js,jsx}'],
-  testTimeout: 180000,
-  resolver: 'react-native-worklets/jest/resolver.js',
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transform: {'\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM},
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  moduleNameMapper: {
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
+};
+
+module.exports = {
+  testTimeout: 180000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: [
+        '**/*.test.js',
+        ...REACT_NATIVE_TEST_PATTERNS.map(pattern => `!${pattern}`),
+      ],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      testMatch: REACT_NATIVE_TEST_PATTERNS,
+      preset: 'jest-expo',
+      // The preset's component mocks would otherwise retain the tree of every test.
+      clearMocks: true,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+    },
+  ],
 };

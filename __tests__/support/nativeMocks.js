@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// The preset's mock of this function records every call, and React makes several per component.
+performance.now = Date.now;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
