@@ -20,21 +20,21 @@ function Icon({
 }) {
   const {colors} = useTheme();
   const colorValue = colors[color] ?? color;
-  const Container = isDirectional ? MirroredView : View;
-
-  return (
-    <Container aria-hidden>
-      <Glyph
-        size={size}
-        color={colorValue}
-        fill={isFilled ? colorValue : 'none'}
-        strokeWidth={STROKE_WIDTH}
-      />
-    </Container>
+  const glyph = (
+    <Glyph
+      size={size}
+      color={colorValue}
+      fill={isFilled ? colorValue : 'none'}
+      strokeWidth={STROKE_WIDTH}
+      style={styles.glyph}
+    />
   );
+
+  return isDirectional ? <MirroredView>{glyph}</MirroredView> : glyph;
 }
 
 const styles = StyleSheet.create({
+  glyph: {position: 'relative', flexShrink: 0},
   mirrored: {transform: [{scaleX: -1}]},
 });
 
