@@ -25,11 +25,10 @@ function MonthCalendar({
   onMonthChange,
   onDayPress,
 }) {
-  const {t, firstWeekdayIndex} = useLanguage();
-  const initials = t('dates.weekdayInitials', {returnObjects: true});
+  const {weekdayInitials, firstWeekdayIndex} = useLanguage();
   const orderedInitials = [
-    ...initials.slice(firstWeekdayIndex),
-    ...initials.slice(0, firstWeekdayIndex),
+    ...weekdayInitials.slice(firstWeekdayIndex),
+    ...weekdayInitials.slice(0, firstWeekdayIndex),
   ];
 
   return (

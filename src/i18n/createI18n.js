@@ -10,6 +10,7 @@ export function createI18n(language) {
     lng: language,
     fallbackLng: false,
     initAsync: false,
+    nsSeparator: false,
     resources: {
       en: {translation: TRANSLATIONS.en},
       ar: {translation: TRANSLATIONS.ar},

@@ -57,6 +57,7 @@ export function createLocalizer(t, language) {
     direction,
     isRtl: direction === 'rtl',
     firstWeekdayIndex,
+    weekdayInitials,
     formatDate,
     formatRelativeDate,
     formatMonth: (month, format = 'monthYear') =>
