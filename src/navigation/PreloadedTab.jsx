@@ -1,11 +1,15 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
-import {startTransition, useEffect, useState} from 'react';
+import {createContext, startTransition, use, useEffect, useState} from 'react';
+
+/** False while another screen of the stack covers the tabs. */
+export const TabsVisibilityContext = createContext(false);
 
 /**
  * Mounts children when the tab is focused, or in a background render once Home
  * has been visible for delay milliseconds. Home has no text field for that render to slow down.
  */
-function PreloadedTab({delay, areTabsVisible, children}) {
+function PreloadedTab({delay, children}) {
+  const areTabsVisible = use(TabsVisibilityContext);
   const isFocused = useIsFocused();
   const isHomeSelected = useNavigationState(
     ({routes, index}) => routes[index].name === 'Home',

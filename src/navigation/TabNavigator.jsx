@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
+import {memo} from 'react';
 import BudgetScreen from '../screens/Budget/BudgetScreen';
 import CollectionScreen from '../screens/Collection/CollectionScreen';
 import EncyclopediaScreen from '../screens/Encyclopedia/EncyclopediaScreen';
@@ -7,7 +8,7 @@ import HomeScreen from '../screens/Home/HomeScreen';
 import MoreScreen from '../screens/More/MoreScreen';
 import WearLogScreen from '../screens/WearLog/WearLogScreen';
 import FocusedLanguage from './FocusedLanguage';
-import PreloadedTab from './PreloadedTab';
+import PreloadedTab, {TabsVisibilityContext} from './PreloadedTab';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -27,26 +28,29 @@ const PRELOAD_INTERVAL = 500;
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
+const renderScreenLayout = ({route, children}) => (
+  <PreloadedTab delay={TAB_NAMES.indexOf(route.name) * PRELOAD_INTERVAL}>
+    <FocusedLanguage>{children}</FocusedLanguage>
+  </PreloadedTab>
+);
+
+// Memoized, because a change of focus would otherwise re-render the frame of every tab.
+const Tabs = memo(() => (
+  <Tab.Navigator
+    screenOptions={SCREEN_OPTIONS}
+    screenLayout={renderScreenLayout}
+    tabBar={renderTabBar}>
+    {Object.entries(TAB_ROUTES).map(([name, component]) => (
+      <Tab.Screen key={name} name={name} component={component} />
+    ))}
+  </Tab.Navigator>
+));
+
 function TabNavigator() {
-  const isFocused = useIsFocused();
-
-  const renderScreenLayout = ({route, children}) => (
-    <PreloadedTab
-      delay={TAB_NAMES.indexOf(route.name) * PRELOAD_INTERVAL}
-      areTabsVisible={isFocused}>
-      <FocusedLanguage>{children}</FocusedLanguage>
-    </PreloadedTab>
-  );
-
   return (
-    <Tab.Navigator
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={renderScreenLayout}
-      tabBar={renderTabBar}>
-      {Object.entries(TAB_ROUTES).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <TabsVisibilityContext value={useIsFocused()}>
+      <Tabs />
+    </TabsVisibilityContext>
   );
 }
 
