@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import AppList from '../../components/AppList';
 import Column from '../../components/Column';
+import Deferred from '../../components/Deferred';
 import PurchaseRow from '../../components/PurchaseRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import Skeleton from '../../components/Skeleton';
 import TabHeader from '../../components/TabHeader';
 import TextButton from '../../components/TextButton';
 import {useLanguage} from '../../context/LanguageContext';
@@ -90,32 +92,34 @@ function BudgetScreen({navigation, route}) {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Budget')} />
-      <AppList
-        resetKey={month}
-        data={purchases}
-        renderItem={({item}) => (
-          <PurchaseRow
-            purchase={item}
-            isYearOmitted={month !== currentMonth}
-            onPress={() => openForm(item.id)}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryView query={monthQuery}>
-            {({hasAnyPurchase}) => (
-              <NoPurchases
-                month={month}
-                hasOtherPurchases={hasAnyPurchase}
-                onAdd={openForm}
-              />
-            )}
-          </QueryView>
-        }
-        ListFooterComponent={
-          <SpendingTrend monthlyTotals={monthlyTotals} currency={currency} />
-        }
-      />
+      <Deferred fallback={<Skeleton />}>
+        <AppList
+          resetKey={month}
+          data={purchases}
+          renderItem={({item}) => (
+            <PurchaseRow
+              purchase={item}
+              isYearOmitted={month !== currentMonth}
+              onPress={() => openForm(item.id)}
+            />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <QueryView query={monthQuery}>
+              {({hasAnyPurchase}) => (
+                <NoPurchases
+                  month={month}
+                  hasOtherPurchases={hasAnyPurchase}
+                  onAdd={openForm}
+                />
+              )}
+            </QueryView>
+          }
+          ListFooterComponent={
+            <SpendingTrend monthlyTotals={monthlyTotals} currency={currency} />
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

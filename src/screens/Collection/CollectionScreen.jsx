@@ -1,11 +1,13 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Column from '../../components/Column';
+import Deferred from '../../components/Deferred';
 import QueryView from '../../components/QueryView';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SegmentedControl from '../../components/SegmentedControl';
+import Skeleton from '../../components/Skeleton';
 import SortButton from '../../components/SortButton';
 import TabHeader from '../../components/TabHeader';
 import {useLanguage} from '../../context/LanguageContext';
@@ -72,17 +74,19 @@ function CollectionScreen({navigation, route}) {
           </Row>
         )}
       </Column>
-      <QueryView query={itemsQuery}>
-        {items => (
-          <CollectionList
-            items={items}
-            kind={kind}
-            text={text}
-            sortOrder={sortOrder}
-            focusedItemId={focusedItem?.id}
-          />
-        )}
-      </QueryView>
+      <Deferred fallback={<Skeleton />}>
+        <QueryView query={itemsQuery}>
+          {items => (
+            <CollectionList
+              items={items}
+              kind={kind}
+              text={text}
+              sortOrder={sortOrder}
+              focusedItemId={focusedItem?.id}
+            />
+          )}
+        </QueryView>
+      </Deferred>
     </Screen>
   );
 }

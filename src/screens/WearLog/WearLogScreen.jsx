@@ -2,9 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import AppList from '../../components/AppList';
 import Column from '../../components/Column';
+import Deferred from '../../components/Deferred';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import Skeleton from '../../components/Skeleton';
 import TabHeader from '../../components/TabHeader';
 import TextButton from '../../components/TextButton';
 import {useLanguage} from '../../context/LanguageContext';
@@ -64,18 +66,20 @@ function WearLogScreen({navigation}) {
   return (
     <Screen>
       <TabHeader title={t('wear.title')} />
-      <AppList
-        data={entries}
-        renderItem={({item}) => (
-          <WearEntryRow entry={item} onPress={() => openEntry(item.date)} />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryView query={entriesQuery}>
-            {() => <EmptyMonth hasOtherEntries={Boolean(latestDate)} />}
-          </QueryView>
-        }
-      />
+      <Deferred fallback={<Skeleton />}>
+        <AppList
+          data={entries}
+          renderItem={({item}) => (
+            <WearEntryRow entry={item} onPress={() => openEntry(item.date)} />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <QueryView query={entriesQuery}>
+              {() => <EmptyMonth hasOtherEntries={Boolean(latestDate)} />}
+            </QueryView>
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }
