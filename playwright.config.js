@@ -20,8 +20,8 @@ function createProjects(prefix, testDir, testIgnore) {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A page keeps about two cores busy.
-  workers: Math.ceil(availableParallelism() / 2),
+  // A page keeps one to two cores busy.
+  workers: Math.max(2, Math.ceil(availableParallelism() / 2)),
   timeout: 300000,
   expect: {timeout: 30000},
   reporter: 'list',

@@ -3,8 +3,8 @@ import {findBundleViolations, formatMegabytes} from './bundleLimits';
 import {buildReleaseBundle, PLATFORMS} from './releaseBundle';
 
 async function checkReleaseBundles() {
-  for (const platform of PLATFORMS) {
-    const bundle = await buildReleaseBundle(platform);
+  const bundles = await Promise.all(PLATFORMS.map(buildReleaseBundle));
+  for (const bundle of bundles) {
     console.log(
       `${bundle.platform}: ${formatMegabytes(bundle.bytecodeByteCount)} of bytecode, ` +
         `${formatMegabytes(bundle.assetByteCount)} of assets, ${bundle.modulePaths.length} modules`,
