@@ -4,6 +4,8 @@ import {useServices} from './ServicesContext';
 const SETTING_NAMES = ['language', 'lastProfileId', 'lastBackupAt'];
 
 const SettingsContext = createContext(null);
+// A separate context, so that a changed setting does not re-render the components that only write.
+const SettingsActionsContext = createContext(null);
 
 async function readSettings({settingsStorage, getDeviceLocale}) {
   // An unreadable setting takes its default, so that the diary still opens.
@@ -23,10 +25,9 @@ export function SettingsProvider({children}) {
     readSettings(services).then(setSettings);
   }, [services]);
 
-  const value = useMemo(() => {
+  const actions = useMemo(() => {
     const {settingsStorage} = services;
     return {
-      ...settings,
       saveSetting(name, settingValue) {
         setSettings(current => ({...current, [name]: settingValue}));
         return settingValue === null
@@ -45,13 +46,22 @@ export function SettingsProvider({children}) {
         );
       },
     };
-  }, [services, settings]);
+  }, [services]);
 
   return (
-    settings && <SettingsContext value={value}>{children}</SettingsContext>
+    settings && (
+      <SettingsActionsContext value={actions}>
+        <SettingsContext value={settings}>{children}</SettingsContext>
+      </SettingsActionsContext>
+    )
   );
 }
 
 export function useSettings() {
   return useContext(SettingsContext);
+}
+
+/** Returns {saveSetting, deleteSettings}. */
+export function useSettingsActions() {
+  return useContext(SettingsActionsContext);
 }

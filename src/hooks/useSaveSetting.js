@@ -1,10 +1,10 @@
 import {useLanguage} from '../context/LanguageContext';
-import {useSettings} from '../context/SettingsContext';
+import {useSettingsActions} from '../context/SettingsContext';
 import {useSnackbar} from '../context/SnackbarContext';
 
 /** Returns saveSetting(name, value), which applies at once and reports a failed write. */
 export function useSaveSetting() {
-  const {saveSetting} = useSettings();
+  const {saveSetting} = useSettingsActions();
   const {t} = useLanguage();
   const showSnackbar = useSnackbar();
 

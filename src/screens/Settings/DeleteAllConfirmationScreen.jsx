@@ -5,7 +5,7 @@ import {useDatabase} from '../../context/DatabaseContext';
 import {useLanguage} from '../../context/LanguageContext';
 import {useProfile} from '../../context/ProfileContext';
 import {useServices} from '../../context/ServicesContext';
-import {useSettings} from '../../context/SettingsContext';
+import {useSettingsActions} from '../../context/SettingsContext';
 import {useSnackbar} from '../../context/SnackbarContext';
 import {validateDeletionWord} from '../../domain/confirmations';
 import {deleteAllRows, vacuumDatabase} from '../../queries/allTables';
@@ -18,7 +18,7 @@ function DeleteAllConfirmationScreen() {
   const {t} = useLanguage();
   const {files} = useServices();
   const {database, refreshQueries} = useDatabase();
-  const {deleteSettings} = useSettings();
+  const {deleteSettings} = useSettingsActions();
   const {selectProfile} = useProfile();
   const showSnackbar = useSnackbar();
 
