@@ -10,6 +10,8 @@ export function createI18n(language) {
     lng: language,
     fallbackLng: false,
     initAsync: false,
+    // Explicit separators spare each lookup i18next's guess at whether the key is a sentence.
+    keySeparator: '.',
     nsSeparator: false,
     resources: {
       en: {translation: TRANSLATIONS.en},

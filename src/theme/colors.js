@@ -97,6 +97,25 @@ function getBackdropTint(color) {
 
 export function createTheme(profileColor, isDark) {
   const baseColors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  // Every list row and card asks for its backdrop on each render.
+  const backdropColors = new Map();
+
+  /** Returns the backdrop for an image whose dominant color is tintColor, which may be null. */
+  function getBackdropColor(tintColor, percent = 12) {
+    const key = `${tintColor} ${percent}`;
+    if (!backdropColors.has(key)) {
+      backdropColors.set(
+        key,
+        mixColors(
+          isDark ? DARK_TINT_BASE : WHITE,
+          getBackdropTint(tintColor),
+          percent,
+        ),
+      );
+    }
+    return backdropColors.get(key);
+  }
+
   return {
     isDark,
     colors: {
@@ -105,12 +124,6 @@ export function createTheme(profileColor, isDark) {
       ...getProfileColors(profileColor, isDark),
       onAccent: baseColors.background,
     },
-    /** Returns the backdrop for an image whose dominant color is tintColor, which may be null. */
-    getBackdropColor: (tintColor, percent = 12) =>
-      mixColors(
-        isDark ? DARK_TINT_BASE : WHITE,
-        getBackdropTint(tintColor),
-        percent,
-      ),
+    getBackdropColor,
   };
 }
