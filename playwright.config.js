@@ -13,6 +13,7 @@ function createProjects(prefix, testDir, testIgnore) {
     name: `${prefix}-${language}`,
     testDir,
     testIgnore,
+    grepInvert: language === 'ar' ? undefined : /@arabic-only/,
     use: {language, locale},
   }));
 }

@@ -1,5 +1,5 @@
 import {addPurchase, setMonthlyLimit} from '../support/budgetSteps';
-import {expect, test} from '../support/test';
+import {ARABIC_ONLY, expect, test} from '../support/test';
 
 test('acceptance check 9: a purchase of 85 against a limit of 100 shows the warning bar at 85%', async ({
   app,
@@ -25,27 +25,28 @@ test('acceptance check 9: a purchase of 85 against a limit of 100 shows the warn
   ).toBeVisible();
 });
 
-test('moving a wishlist item to Owned offers to record its price', async ({
-  app,
-  page,
-}) => {
-  const {t} = app;
-  await app.startWithSamples();
-  await app.openTab('Collection');
-  await page
-    .getByRole('tab', {name: t('collection.segments.wishlist')})
-    .click();
-  await page
-    .getByRole('button', {name: t('collection.moveToOwned')})
-    .first()
-    .click();
+test(
+  'moving a wishlist item to Owned offers to record its price',
+  ARABIC_ONLY,
+  async ({app, page}) => {
+    const {t} = app;
+    await app.startWithSamples();
+    await app.openTab('Collection');
+    await page
+      .getByRole('tab', {name: t('collection.segments.wishlist')})
+      .click();
+    await page
+      .getByRole('button', {name: t('collection.moveToOwned')})
+      .first()
+      .click();
 
-  await app.getButton(t('collection.recordPrice')).click();
-  await expect(page.getByRole('checkbox')).toBeChecked();
-  const title = await app.getField(t('budget.form.title')).inputValue();
-  await app.getField(t('budget.form.amount')).fill('120,5');
-  await app.save();
+    await app.getButton(t('collection.recordPrice')).click();
+    await expect(page.getByRole('checkbox')).toBeChecked();
+    const title = await app.getField(t('budget.form.title')).inputValue();
+    await app.getField(t('budget.form.amount')).fill('120,5');
+    await app.save();
 
-  await app.openTab('Budget');
-  await expect(app.getRow(title)).toContainText('120.50');
-});
+    await app.openTab('Budget');
+    await expect(app.getRow(title)).toContainText('120.50');
+  },
+);

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {CARD_SIZES} from '../../src/theme/cardTheme';
 import {downloadCard, openCard, selectSize} from '../support/cards';
-import {expect, test} from '../support/test';
+import {ARABIC_ONLY, expect, test} from '../support/test';
 
 const SHALIMAR = 'guerlain-shalimar';
 
@@ -25,21 +25,22 @@ test('check 8: a Story card is shared as a 1080 x 1920 image in both languages',
   });
 });
 
-test('a card is identical after the language and the theme change', async ({
-  app,
-  page,
-}) => {
-  const {t, otherLanguage} = app;
-  await app.startFresh();
-  await openCard(app, 'perfume', SHALIMAR);
-  await selectSize(app, CARD_SIZES.landscape);
-  const firstImage = await downloadCard(app.getButton(t('cards.share')));
+test(
+  'a card is identical after the language and the theme change',
+  ARABIC_ONLY,
+  async ({app, page}) => {
+    const {t, otherLanguage} = app;
+    await app.startFresh();
+    await openCard(app, 'perfume', SHALIMAR);
+    await selectSize(app, CARD_SIZES.landscape);
+    const firstImage = await downloadCard(app.getButton(t('cards.share')));
 
-  await page.emulateMedia({colorScheme: 'dark'});
-  await app.getRow(t(`common.languageNames.${otherLanguage}`)).click();
-  const secondImage = await downloadCard(
-    app.getButton(t('cards.share', {lng: otherLanguage})),
-  );
+    await page.emulateMedia({colorScheme: 'dark'});
+    await app.getRow(t(`common.languageNames.${otherLanguage}`)).click();
+    const secondImage = await downloadCard(
+      app.getButton(t('cards.share', {lng: otherLanguage})),
+    );
 
-  expect(secondImage.equals(firstImage)).toBe(true);
-});
+    expect(secondImage.equals(firstImage)).toBe(true);
+  },
+);

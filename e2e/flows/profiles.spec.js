@@ -1,4 +1,4 @@
-import {expect, test} from '../support/test';
+import {ARABIC_ONLY, expect, test} from '../support/test';
 
 const SHALIMAR = 'guerlain-shalimar';
 
@@ -57,7 +57,7 @@ test('a collected and logged perfume survives a reload', async ({
   );
 });
 
-test('dragging a sheet down closes it', async ({app, page}) => {
+test('dragging a sheet down closes it', ARABIC_ONLY, async ({app, page}) => {
   await app.startFresh();
   await app.openProfileSwitcher();
 

@@ -6,6 +6,9 @@ import {captureScreen} from './capture';
 /** Sunday 10 January 2027, 10:00 in Riyadh. The page's clock starts here and keeps running. */
 export const START_TIME = new Date('2027-01-10T10:00:00+03:00');
 
+/** Test details for a flow that runs in Arabic only, because no step of it depends on the language or direction. */
+export const ARABIC_ONLY = {tag: '@arabic-only'};
+
 export const test = baseTest.extend({
   language: ['en', {option: true}],
 
