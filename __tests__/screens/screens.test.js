@@ -1,5 +1,5 @@
 // The suites share one test file, because Jest loads and JIT-compiles the app again for every file.
-// To run one of them: npx jest screens -t budget.suite
+// To run one of them: npm run test:app -- -t budget.suite
 import fs from 'node:fs';
 import '../support/renderApp';
 
