@@ -33,7 +33,7 @@ const INJECTED_GLOBALS = [
 ];
 
 const REACT_NATIVE_TEST_PATTERNS = ['native', 'screens'].map(
-  directoryName => `**/__tests__/${directoryName}/*.test.js`,
+  directoryName => `**/__tests__/${directoryName}/**/*.test.{js,jsx}`,
 );
 
 const sharedOptions = {
@@ -54,7 +54,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testMatch: [
-        '**/*.test.js',
+        '**/*.test.{js,jsx}',
         ...REACT_NATIVE_TEST_PATTERNS.map(pattern => `!${pattern}`),
       ],
     },
