@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {openEmptyDatabase, createTestDatabase} from '../support/database';
 import {
   advanceTime,
@@ -109,6 +110,7 @@ test("drops one profile's Undo when another is selected", async () => {
 
 describe('hidden tabs', () => {
   const PRELOAD_DURATION = 3000;
+  const BUDGET_PRELOAD_DELAY = 2000;
 
   const queryHiddenText = text =>
     screen.queryByText(text, {includeHiddenElements: true});
@@ -119,6 +121,37 @@ describe('hidden tabs', () => {
     await advanceTime(PRELOAD_DURATION);
 
     expect(queryHiddenText('No purchases yet')).not.toBeNull();
+  });
+
+  test('continues the preload after a tab switch', async () => {
+    await renderApp();
+    await pressControl('More', 'tab');
+
+    await advanceTime(PRELOAD_DURATION);
+
+    expect(queryHiddenText('No purchases yet')).not.toBeNull();
+  });
+
+  test('postpones the preload at each tab switch', async () => {
+    await renderApp();
+    await advanceTime(BUDGET_PRELOAD_DELAY - 100);
+    await pressControl('More', 'tab');
+
+    await advanceTime(BUDGET_PRELOAD_DELAY - 100);
+
+    expect(queryHiddenText('No purchases yet')).toBeNull();
+  });
+
+  test('preloads no tab while the keyboard is open', async () => {
+    await useKeyboardState.withImplementation(
+      selector => selector({isVisible: true}),
+      async () => {
+        await renderApp();
+        await advanceTime(PRELOAD_DURATION);
+      },
+    );
+
+    expect(queryHiddenText('No purchases yet')).toBeNull();
   });
 
   test('preloads no tab while a form is open', async () => {

@@ -1,21 +1,19 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
 import {createContext, startTransition, use, useEffect, useState} from 'react';
 
-/** False while another screen of the stack covers the tabs. */
-export const TabsVisibilityContext = createContext(false);
+/** Whether tabs may mount in the background now. */
+export const PreloadContext = createContext(false);
 
 /**
- * Mounts children when the tab is focused, or in a background render once Home
- * has been visible for delay milliseconds. Home has no text field for that render to slow down.
+ * Mounts children when the tab is focused, or in a background render once PreloadContext has been
+ * true for delay milliseconds. A tab switch restarts the delay, so that the opened tab renders first.
  */
 function PreloadedTab({delay, children}) {
-  const areTabsVisible = use(TabsVisibilityContext);
+  const canPreload = use(PreloadContext);
   const isFocused = useIsFocused();
-  const isHomeSelected = useNavigationState(
-    ({routes, index}) => routes[index].name === 'Home',
-  );
+  const selectedIndex = useNavigationState(state => state.index);
   const [isMounted, setIsMounted] = useState(false);
-  const shouldPreload = !isMounted && isHomeSelected && areTabsVisible;
+  const shouldPreload = canPreload && !isMounted;
 
   if (isFocused && !isMounted) {
     setIsMounted(true);
@@ -30,7 +28,7 @@ function PreloadedTab({delay, children}) {
       delay,
     );
     return () => clearTimeout(timer);
-  }, [shouldPreload, delay]);
+  }, [shouldPreload, delay, selectedIndex]);
 
   return isMounted ? children : null;
 }

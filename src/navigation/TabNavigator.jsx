@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import BudgetScreen from '../screens/Budget/BudgetScreen';
 import CollectionScreen from '../screens/Collection/CollectionScreen';
 import EncyclopediaScreen from '../screens/Encyclopedia/EncyclopediaScreen';
@@ -8,7 +9,7 @@ import HomeScreen from '../screens/Home/HomeScreen';
 import MoreScreen from '../screens/More/MoreScreen';
 import WearLogScreen from '../screens/WearLog/WearLogScreen';
 import FocusedLanguage from './FocusedLanguage';
-import PreloadedTab, {TabsVisibilityContext} from './PreloadedTab';
+import PreloadedTab, {PreloadContext} from './PreloadedTab';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -47,10 +48,14 @@ const Tabs = memo(() => (
 ));
 
 function TabNavigator() {
+  const areTabsVisible = useIsFocused();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  // A preload would slow down typing, and the screen that covers the tabs.
   return (
-    <TabsVisibilityContext value={useIsFocused()}>
+    <PreloadContext value={areTabsVisible && !isKeyboardVisible}>
       <Tabs />
-    </TabsVisibilityContext>
+    </PreloadContext>
   );
 }
 
