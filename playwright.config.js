@@ -50,6 +50,8 @@ export default defineConfig({
       args: [
         '--disable-gpu',
         '--font-render-hinting=none',
+        // Partial raster can leave stale pixels in a screenshot after a viewport resize.
+        '--disable-partial-raster',
         // A test's page lives for seconds, too briefly for V8's optimizing compilers and a small young generation to pay off.
         '--js-flags=--no-opt --no-maglev --liftoff-only --min-semi-space-size=32',
       ],
