@@ -2,14 +2,14 @@ import {normalizeText} from './normalizeText';
 import {getPhoneticKey, getSignature} from './phonetics';
 import {removeArticle, removeGenericWords, splitWords} from './searchWords';
 
-/** Encloses each spelling in a key. Normalized text never contains it. */
+/** Delimits each spelling in a key. Normalized text never contains it. */
 export const SPELLING_SEPARATOR = '|';
 
 /**
  * Returns the normalized forms of a record's names and aliases:
  * - `en` and `ar` are the sort keys;
  * - `spaced` lists every spelling, as in "| cool water| كول ووتر|";
- * - `signatures` is an array of how each spelling sounds.
+ * - `signatures` lists how each spelling sounds, in one string, which loads faster than an array.
  */
 export function createNameKeys({nameEn, nameAr, aliases = []}) {
   const wordLists = [nameEn, nameAr, ...aliases].map(splitWords);
@@ -27,7 +27,10 @@ export function createNameKeys({nameEn, nameAr, aliases = []}) {
     en: normalizeText(nameEn),
     ar: normalizeText(nameAr),
     spaced,
-    signatures: [...new Set(phoneticKeys)].filter(Boolean).map(getSignature),
+    signatures: [...new Set(phoneticKeys)]
+      .filter(Boolean)
+      .map(getSignature)
+      .join(SPELLING_SEPARATOR),
   };
 }
 

@@ -21,7 +21,7 @@ export function buildNameTable(records) {
   const keys = records.map(getNameKeys);
   const spacedKeys = keys.map(key => key.spaced);
   // One pass over the concatenated text is faster on Hermes than a replacement per key.
-  const joinedKeys = spacedKeys.join('\n').split(' ').join('').split('\n');
+  const joinedKeys = spacedKeys.join('\n').replaceAll(' ', '').split('\n');
   return {
     records,
     keys,

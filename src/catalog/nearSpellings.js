@@ -1,5 +1,6 @@
 import {createKeyScorer} from './alignment';
 import {createKeyList, findKeyIndices} from './keyList';
+import {SPELLING_SEPARATOR} from './nameKeys';
 import {getSignature, getSignatureKey} from './phonetics';
 import {selectTopIndices} from './sorting';
 
@@ -13,10 +14,10 @@ function buildSignatureIndex({keys}) {
   const signatures = [];
   const recordIndices = [];
   keys.forEach((nameKeys, recordIndex) => {
-    for (let index = 0; index < nameKeys.signatures.length; index++) {
-      signatures.push(nameKeys.signatures[index]);
+    nameKeys.signatures.split(SPELLING_SEPARATOR).forEach(signature => {
+      signatures.push(signature);
       recordIndices.push(recordIndex);
-    }
+    });
   });
   return {
     signatures,
