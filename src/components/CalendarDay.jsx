@@ -1,16 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../context/LanguageContext';
 import {useTheme} from '../context/ThemeContext';
+import {useToday} from '../context/TodayContext';
 import {radii, TOUCH_TARGET} from '../theme/metrics';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** The dayComponent of react-native-calendars. marking is {isSelected, dotColors, description}. */
-function CalendarDay({date, state, marking = {}, onPress}) {
+function CalendarDay({date, marking = {}, onPress}) {
   const {colors} = useTheme();
   const {formatDate, joinList} = useLanguage();
+  const today = useToday();
   const {isSelected = false, dotColors = [], description} = marking;
-  const isDisabled = state === 'disabled' && !description;
+  // Not the library's maxDate, which exempts the current day of its own clock.
+  const isDisabled = date.dateString > today && !description;
   const restingColor = isDisabled ? 'textDisabled' : 'textPrimary';
 
   return (

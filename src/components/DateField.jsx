@@ -33,7 +33,7 @@ function DateField({label, value, onChange, error}) {
           <Column isInset>
             <MonthCalendar
               month={visibleMonth}
-              lastDate={today}
+              lastMonth={getMonth(today)}
               markings={{[value]: {isSelected: true}}}
               onMonthChange={setVisibleMonth}
               onDayPress={selectDate}

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
 import {useLanguage} from '../context/LanguageContext';
-import {getMonth} from '../domain/dates';
 import {spacing} from '../theme/metrics';
 import AppText from './AppText';
 import CalendarDay from './CalendarDay';
@@ -16,11 +15,10 @@ const CALENDAR_THEME = {
 // The library's own header takes its names from a global locale.
 const EmptyHeader = () => null;
 
-/** markings maps a date to the marking of CalendarDay. Unmarked days after lastDate are disabled. */
+/** markings maps a date to the marking of CalendarDay. Future days without a description are disabled. */
 function MonthCalendar({
   month,
-  lastDate,
-  lastMonth = getMonth(lastDate),
+  lastMonth,
   markings,
   onMonthChange,
   onDayPress,
@@ -53,11 +51,9 @@ function MonthCalendar({
       <Calendar
         key={month}
         current={`${month}-01`}
-        maxDate={lastDate}
         firstDay={firstWeekdayIndex}
         markedDates={markings}
         onDayPress={({dateString}) => onDayPress(dateString)}
-        allowSelectionOutOfRange
         hideExtraDays
         customHeader={EmptyHeader}
         dayComponent={CalendarDay}

@@ -31,7 +31,6 @@ function WearCalendar({month, entries, latestDate, onMonthChange, onDayPress}) {
   return (
     <MonthCalendar
       month={month}
-      lastDate={today}
       lastMonth={lastMonth}
       markings={markings}
       onMonthChange={onMonthChange}
