@@ -108,6 +108,30 @@ describe('purchase form', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.005');
   });
 
+  test('saves the date that is picked in the calendar', async () => {
+    await openTab('Budget');
+    await fillNewPurchase('85');
+    await pressControl(/^Date:/);
+
+    await pressControl('Friday, 8 January');
+    await pressControl('Save');
+
+    expect(await listPurchases(database, PROFILE_ID)).toMatchObject([
+      {date: '2027-01-08'},
+    ]);
+  });
+
+  test('disables the days after today', async () => {
+    await openTab('Budget');
+    await pressControl('Add a purchase');
+
+    await pressControl(/^Date:/);
+
+    expect(
+      screen.getByRole('button', {name: 'Monday, 11 January'}),
+    ).toBeDisabled();
+  });
+
   test('stays open when the write fails', async () => {
     await openTab('Budget');
     await fillNewPurchase('85');

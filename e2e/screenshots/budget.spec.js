@@ -11,6 +11,9 @@ test('budget of a new profile', async ({app, capture}) => {
   await capture('budget-empty');
   await app.getButton(t('budget.addFirstPurchase')).click();
   await capture('budget-form-new');
+  await app.getRow(`${t('budget.form.date')}:`).click();
+  await capture('budget-form-date');
+  await app.getButton(t('common.close')).click();
   await app.getField(t('budget.form.amount')).fill('1.005');
   await app.save();
   await capture('budget-form-invalid');

@@ -61,6 +61,9 @@ test('collection', async ({app, page, capture}) => {
   await app.openTab('Collection');
   const firstRow = app.getRow(t('collection.size', {size: 100}));
   await capture('collection');
+  await app.getRow(t('common.sortBy')).click();
+  await capture('collection-sort');
+  await app.getButton(t('common.close')).click();
   await app.swipe(firstRow, {x: app.isRtl ? 150 : -150});
   await capture('collection-swipe');
   await app.getButton(t('common.delete')).click();
@@ -82,6 +85,9 @@ test('search', async ({app, page, capture}) => {
   await app.getText(t('search.directories.notes')).scrollIntoViewIfNeeded();
   await app.getRow(t('search.directories.perfumers')).scrollIntoViewIfNeeded();
   await capture('encyclopedia-end');
+  await app.getButton(t('search.filters.brand')).click();
+  await capture('search-brand-filter');
+  await app.getButton(t('common.close')).click();
   await app.getButton(t('search.filters.note')).click();
   await page.getByRole('searchbox').fill('rose');
   const roseName = app.localize(app.catalog.notesById.get('rose'));
